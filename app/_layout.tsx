@@ -1,0 +1,13 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { AppShell } from '@/components/shell/AppShell';
+import { stackOptions } from '@/components/shell/stack-options';
+
+export default function RootLayout(): ReactNode {
+  return (
+    <AppShell>
+      <Stack screenOptions={stackOptions} />
+    </AppShell>
+  );
+}

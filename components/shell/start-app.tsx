@@ -1,0 +1,13 @@
+import '@/lib/i18n';
+
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import type { Services } from '@/lib/services';
+
+import { Routes } from './Routes';
+
+export function startApp(services: Services): void {
+  void preventAutoHideAsync();
+  registerRootComponent(() => <Routes services={services} />);
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS } from '@/constants/layout';
+import { useTheme } from '@/hooks/useTheme';
+
+import { Text } from './Text';
+
+interface Props {
+  name: string;
+  /** A member's join order. */
+  colorIndex?: number;
+  avatarUrl?: string | null;
+  muted?: boolean;
+  size?: number;
+}
+
+function initialsOf(name: string): string {
+  return name
+    .trim()
+    .split(/\s+/, 2)
+    .map(([letter]) => letter)
+    .join('')
+    .toUpperCase();
+}
+
+/** Always shown beside the name, so screen readers skip it. */
+export function Avatar({ name, colorIndex = 0, muted, size = 40 }: Props): ReactNode {
+  const { colors, seriesColor } = useTheme();
+  const backgroundColor = muted ? colors.muted : seriesColor(colorIndex);
+  return (
+    <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor }]}>
+      <Text
+        variant="strong"
+        color="onFill"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.4, lineHeight: size * 0.55 }}
+      >
+        {initialsOf(name)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    borderRadius: RADIUS.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+});

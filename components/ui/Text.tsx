@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+
+import type { ColorName } from '@/constants/colors';
+import { TYPE } from '@/constants/typography';
+import { useTheme } from '@/hooks/useTheme';
+
+interface Props extends TextProps {
+  variant?: keyof typeof TYPE;
+  color?: ColorName;
+  /** Digits of equal width, for amounts. */
+  figures?: boolean;
+  centered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  figures,
+  centered,
+  style,
+  ...props
+}: Props): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      {...props}
+      style={[
+        styles[variant],
+        { color: colors[color] },
+        figures && styles.figures,
+        centered && styles.centered,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...TYPE,
+  figures: { fontVariant: ['tabular-nums'] },
+  centered: { textAlign: 'center' },
+});

@@ -1,0 +1,5 @@
+import type { Services } from '@/lib/services';
+
+import { requiredContext } from './required-context';
+
+export const [ServicesContext, useServices] = requiredContext<Services>('set of services');

@@ -1,0 +1,28 @@
+import { Platform } from 'react-native';
+
+import { axiosTransport } from './api/transport';
+import { browserStorage } from './device/browser-storage';
+import { deviceNetwork } from './device/network';
+import { phoneStorage } from './device/phone-storage';
+import { browserSignInStore, phoneSignInStore } from './device/sign-in-store';
+import { newId } from './ids';
+import { signalrRealtime } from './realtime/signalr';
+import type { Services } from './services';
+import { sendWrite } from './sync/send-write';
+
+export function realServices(serverUrl: string): Services {
+  const inBrowser = Platform.OS === 'web';
+  const storage = inBrowser ? browserStorage() : phoneStorage();
+  return {
+    serverUrl,
+    linkUrl: inBrowser ? window.location.origin : serverUrl,
+    storage,
+    signInStore: inBrowser ? browserSignInStore() : phoneSignInStore(storage),
+    transport: axiosTransport(serverUrl),
+    realtime: signalrRealtime(serverUrl),
+    network: deviceNetwork,
+    sendWrite,
+    newId,
+    now: () => new Date(),
+  };
+}

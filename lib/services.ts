@@ -1,0 +1,15 @@
+import type { ComponentType } from 'react';
+
+import type { SignInStore } from './device/sign-in-store';
+import type { ReplicaServices } from './sync/replica';
+
+/** Everything that the app needs from outside itself. An entry point hands these in. */
+export interface Services extends ReplicaServices {
+  /** The server's address, with no slash at the end. */
+  serverUrl: string;
+  /** Where links that people share, such as invites, point. */
+  linkUrl: string;
+  signInStore: SignInStore;
+  /** Further ways to sign in, shown below the app's own. */
+  SignInExtras?: ComponentType;
+}

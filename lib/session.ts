@@ -1,0 +1,70 @@
+import type { SignIn, User } from '@/shared/users';
+
+import type { Services } from './services';
+import { Replica } from './sync/replica';
+import { Watched } from './watched';
+
+export interface Account extends SignIn {
+  replica: Replica;
+}
+
+/** Who is signed in on this device. */
+export class Session {
+  /** Undefined until the stored sign-in has been read. */
+  readonly account = new Watched<Account | null | undefined>(undefined);
+
+  constructor(private readonly services: Services) {}
+
+  /** Opens the stored account without asking the server, so the app starts with no signal. */
+  async resume(): Promise<void> {
+    const stored = await this.services.signInStore.load();
+    if (stored) await this.open(stored);
+    else this.account.set(null);
+  }
+
+  async signIn(signIn: SignIn): Promise<void> {
+    const previous = this.account.get();
+    if (previous && previous.user.id !== signIn.user.id) await this.forget();
+    await this.services.signInStore.save(signIn);
+    await this.open(signIn);
+  }
+
+  async updateUser(user: User): Promise<void> {
+    const account = this.account.get();
+    if (account?.user.id !== user.id) return;
+    this.account.set({ ...account, user });
+    if (await this.isStored(account))
+      await this.services.signInStore.save({ token: account.token, user });
+  }
+
+  /** Clears the token and the cached groups. Pending writes wait for this account's next sign-in. */
+  async forget(): Promise<void> {
+    const account = this.account.get();
+    if (!account) return;
+    this.pause();
+    this.account.set(null);
+    if (await this.isStored(account)) await this.services.signInStore.save(null);
+    await account.replica.cache.erase();
+  }
+
+  pause(): void {
+    this.account.get()?.replica.stop();
+  }
+
+  /** Another browser tab may have signed in anew since this one started. */
+  private async isStored({ token }: SignIn): Promise<boolean> {
+    return (await this.services.signInStore.load())?.token === token;
+  }
+
+  private async open({ token, user }: SignIn): Promise<void> {
+    const replica = new Replica(this.services, {
+      id: user.id,
+      token,
+      onSignedOut: () => void this.forget(),
+    });
+    await replica.outbox.load();
+    this.pause();
+    this.account.set({ token, user, replica });
+    replica.start();
+  }
+}

@@ -1,0 +1,117 @@
+import type { ErrorCode, ErrorDetails } from '@/shared/errors';
+import { linkTargets } from '@/shared/records/kinds';
+import type { Write } from '@/shared/records/write';
+
+import { inTurn } from '../async';
+import { readAllJson, type Storage } from '../device/storage';
+import { Watched } from '../watched';
+import type { QueuedFile } from './send-write';
+
+export interface QueuedWrite extends Write {
+  groupId: string;
+  /** Its place in the queue. */
+  sequence: number;
+  /** Set on an upload, which runs beside the queue. */
+  file?: QueuedFile;
+  /** Set once the write is no longer pending and is listed as not saved. */
+  refusal?: { code: ErrorCode; details: ErrorDetails };
+}
+
+/** The device had no room for a write. */
+export class NotStored extends Error {}
+
+type RecordAddress = Pick<QueuedWrite, 'groupId' | 'kind' | 'id'>;
+
+export function sameRecord(a: RecordAddress, b: RecordAddress): boolean {
+  return a.id === b.id && a.kind === b.kind && a.groupId === b.groupId;
+}
+
+export function dependsOn(write: QueuedWrite, earlier: QueuedWrite): boolean {
+  const { groupId } = write;
+  return (
+    sameRecord(write, earlier) ||
+    linkTargets(write.kind, write.fields).some((link) => sameRecord({ ...link, groupId }, earlier))
+  );
+}
+
+/** One account's writes that the server has not confirmed, each under a storage key of its own. */
+export class Outbox {
+  /** In order, pending and not saved alike. */
+  readonly writes = new Watched<readonly QueuedWrite[]>([]);
+  private readonly takeTurn = inTurn();
+  private readonly prefix: string;
+
+  constructor(
+    private readonly storage: Storage,
+    accountId: string,
+    private readonly makeRoom: () => Promise<void>,
+  ) {
+    this.prefix = `outbox/${accountId}/`;
+  }
+
+  get pending(): QueuedWrite[] {
+    return this.writes.get().filter(({ refusal }) => !refusal);
+  }
+
+  /** Takes in what is stored, which includes what another browser tab left behind. */
+  load(): Promise<void> {
+    return this.takeTurn(async () => {
+      const stored = await readAllJson<QueuedWrite>(this.storage, this.prefix);
+      // A write that another tab has sent stays until this one has the server's version too.
+      if (stored.length > 0 || this.writes.get().length > 0)
+        this.publish([...this.pending, ...stored]);
+    });
+  }
+
+  /** Resolves once the write is stored. `make` sees every write that was added before it. */
+  add(make: (pending: QueuedWrite[]) => Omit<QueuedWrite, 'sequence'>): Promise<void> {
+    return this.takeTurn(async () => {
+      const sequence = Math.max(Date.now(), (this.writes.get().at(-1)?.sequence ?? 0) + 1);
+      await this.store({ ...make(this.pending), sequence });
+    });
+  }
+
+  /** Lists a write as not saved, together with the later ones for the same record. */
+  refuse(
+    write: QueuedWrite,
+    { code, details }: NonNullable<QueuedWrite['refusal']>,
+  ): Promise<void> {
+    return this.takeTurn(async () => {
+      // Latest first: if the app closes halfway, no later write goes out without the refused one.
+      for (const refused of this.pending.filter((other) => sameRecord(other, write)).reverse()) {
+        await this.store({ ...refused, refusal: { code, details } });
+      }
+    });
+  }
+
+  requeue(writes: readonly QueuedWrite[]): Promise<void> {
+    return this.takeTurn(async () => {
+      for (const write of writes) await this.store({ ...write, refusal: undefined });
+    });
+  }
+
+  remove(writes: readonly QueuedWrite[]): Promise<void> {
+    const writeIds = writes.map(({ writeId }) => writeId);
+    return this.takeTurn(async () => {
+      await this.storage.remove(writeIds.map((writeId) => this.prefix + writeId));
+      this.publish(this.writes.get().filter(({ writeId }) => !writeIds.includes(writeId)));
+    });
+  }
+
+  private async store(write: QueuedWrite): Promise<void> {
+    const save = (): Promise<void> =>
+      this.storage.set(this.prefix + write.writeId, JSON.stringify(write));
+    try {
+      await save().catch(() => this.makeRoom().then(save));
+    } catch {
+      throw new NotStored();
+    }
+    this.publish([...this.writes.get(), write]);
+  }
+
+  /** Of two entries with one `writeId`, the later stands. */
+  private publish(writes: QueuedWrite[]): void {
+    const distinct = new Map(writes.map((write) => [write.writeId, write]));
+    this.writes.set([...distinct.values()].sort((a, b) => a.sequence - b.sequence));
+  }
+}

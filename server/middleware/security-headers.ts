@@ -1,0 +1,22 @@
+import type { RequestHandler } from 'express';
+import helmet from 'helmet';
+
+import type { Settings } from '../settings';
+
+export function securityHeaders({ PUBLIC_URL }: Settings): RequestHandler {
+  const isHttps = PUBLIC_URL.startsWith('https:');
+  return helmet({
+    strictTransportSecurity: isHttps,
+    contentSecurityPolicy: {
+      directives: {
+        // Files are fetched with the bearer token, then shown from memory.
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        frameSrc: ["'self'", 'blob:'],
+        connectSrc: ["'self'", 'blob:', PUBLIC_URL.replace(/^http/, 'ws')],
+        fontSrc: ["'self'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        upgradeInsecureRequests: isHttps ? [] : null,
+      },
+    },
+  });
+}

@@ -1,0 +1,3 @@
+import type { ErrorTable } from './table';
+
+export const BILLING_ERRORS = {} as const satisfies ErrorTable;

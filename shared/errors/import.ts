@@ -1,0 +1,3 @@
+import type { ErrorTable } from './table';
+
+export const IMPORT_ERRORS = {} as const satisfies ErrorTable;

@@ -1,0 +1,3 @@
+import type { ErrorTable } from './table';
+
+export const PLAN_ERRORS = {} as const satisfies ErrorTable;
