@@ -29,13 +29,11 @@ export function bearerToken(authorization: string | undefined): string {
 
 export async function openSession({ db, now }: Services, userId: string): Promise<string> {
   const token = newSecret();
-  await db
-    .insert(sessions)
-    .values({
-      userId,
-      tokenHash: hashSecret(token),
-      expiresAt: instantAfter(now(), SESSION_LIFE_MS),
-    });
+  await db.insert(sessions).values({
+    userId,
+    tokenHash: hashSecret(token),
+    expiresAt: instantAfter(now(), SESSION_LIFE_MS),
+  });
   return token;
 }
 

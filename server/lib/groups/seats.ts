@@ -39,15 +39,13 @@ export async function addSeat(
 ): Promise<Member> {
   requireFreeSeat(change);
   const id = randomUUID();
-  await change.db
-    .insert(memberships)
-    .values({
-      ...holder,
-      id,
-      groupId: change.group.id,
-      joinOrder: change.members.length,
-      joinedAt: change.now,
-    });
+  await change.db.insert(memberships).values({
+    ...holder,
+    id,
+    groupId: change.group.id,
+    joinOrder: change.members.length,
+    joinedAt: change.now,
+  });
   return announceSeat(change, 'created', id);
 }
 
