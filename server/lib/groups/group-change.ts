@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import type { PoolClient } from 'pg';
+import type { Pool, PoolClient } from 'pg';
 
 import { type Database, drizzleOn } from '@/server/db/connection';
 import { groupJson, listMembers } from '@/server/db/group-sql';
@@ -35,6 +35,7 @@ export class GroupChange {
   /** The latest event of each topic, which is enough to make a phone fetch all of it. */
   readonly events = new Map<Topic, { name: string; payload: EventPayload }>();
   readonly unanswered: Promise<unknown>[] = [];
+  readonly followUps: ((services: Services) => Promise<void>)[] = [];
 
   constructor(
     readonly connection: PoolClient,
@@ -67,6 +68,27 @@ export class GroupChange {
     sent.catch(() => undefined);
     this.unanswered.push(sent);
   }
+
+  /** For what cannot be rolled back, such as removing a file. A failure is logged, not answered. */
+  afterCommit(task: (services: Services) => Promise<void>): void {
+    this.followUps.push(task);
+  }
+}
+
+async function onConnection<Result>(
+  pool: Pool,
+  transaction: (connection: PoolClient) => Promise<Result>,
+): Promise<Result> {
+  const connection = await pool.connect();
+  try {
+    return await transaction(connection);
+  } catch (error) {
+    // A connection too broken to roll back is dropped by the pool.
+    await connection.query('rollback').catch(() => undefined);
+    throw error;
+  } finally {
+    connection.release();
+  }
 }
 
 /**
@@ -74,13 +96,13 @@ export class GroupChange {
  * statement that runs under the lock and shares its round trip.
  */
 export async function changeGroup<Result, Read = undefined>(
-  { pool, bus, now }: Services,
+  services: Services,
   groupId: string,
   work: (change: GroupChange, read: Read | undefined) => Promise<Result>,
   readFirst?: (connection: PoolClient) => Promise<Read>,
 ): Promise<Result> {
-  const connection = await pool.connect();
-  try {
+  const { pool, bus, logger, now } = services;
+  const [committed, result] = await onConnection(pool, async (connection) => {
     const opened = Promise.all([
       connection.query('begin'),
       lockGroup(connection, { groupId }),
@@ -93,19 +115,17 @@ export async function changeGroup<Result, Read = undefined>(
 
     const { group, liveCounts } = locked;
     const change = new GroupChange(connection, group, liveCounts, members, now().toISOString());
-    const result = await work(change, await read);
+    const outcome = await work(change, await read);
     if (change.events.size > 0)
       change.withCommit(storeRevision(connection, { ...group, liveCounts }));
     await Promise.all([...change.unanswered, connection.query('commit')]);
+    return [change, outcome] as const;
+  });
 
-    for (const event of change.events.values())
-      bus.publish({ type: 'event', userIds: [...change.audience], ...event });
-    return result;
-  } catch (error) {
-    // A connection too broken to roll back is dropped by the pool.
-    await connection.query('rollback').catch(() => undefined);
-    throw error;
-  } finally {
-    connection.release();
+  const userIds = [...committed.audience];
+  for (const event of committed.events.values()) bus.publish({ type: 'event', userIds, ...event });
+  for (const followUp of committed.followUps) {
+    await followUp(services).catch((error: unknown) => logger.error({ error }, 'follow-up failed'));
   }
+  return result;
 }
