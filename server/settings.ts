@@ -1,7 +1,11 @@
+import { existsSync } from 'node:fs';
+
 import { z } from 'zod';
 
 const count = z.coerce.number().int().min(0);
 const filled = z.string().min(1);
+const file = filled.refine(existsSync, 'there is no such file');
+const commaList = filled.transform((list): string[] => list.match(/[^,\s]+/g) ?? []);
 
 const settingsSchema = z.object({
   DATABASE_URL: filled.regex(/^postgres(ql)?:\/\//, 'must begin with postgres://'),
@@ -15,10 +19,37 @@ const settingsSchema = z.object({
   RATE_LIMIT_PER_MINUTE: count.min(1).default(3000),
   FREE_GROUP_LIMIT: count.default(3),
   FREE_STORAGE_MB: count.default(100),
+  APP_ID: filled.default('app.tallyfolk'),
+  ANDROID_CERT_FINGERPRINTS: commaList.default([]),
+  APPLE_TEAM_ID: filled.optional(),
+  APPLE_SIGN_IN_KEY_ID: filled.optional(),
+  APPLE_SIGN_IN_KEY_FILE: file.optional(),
+  GOOGLE_IOS_CLIENT_ID: filled.optional(),
+  GOOGLE_ANDROID_CLIENT_ID: filled.optional(),
+  GOOGLE_WEB_CLIENT_ID: filled.optional(),
+  APP_STORE_APP_ID: count.optional(),
+  APP_STORE_ROOT_CERT_FILE: file.optional(),
+  PLAY_SERVICE_ACCOUNT_FILE: file.optional(),
 });
 
 export type Settings = z.output<typeof settingsSchema>;
 export type Environment = Record<string, string | undefined>;
+
+/** Optional settings that are of no use without certain others. */
+const COMPANIONS: Partial<Record<keyof Settings, (keyof Settings)[]>> = {
+  APPLE_SIGN_IN_KEY_ID: ['APPLE_SIGN_IN_KEY_FILE'],
+  APPLE_SIGN_IN_KEY_FILE: ['APPLE_SIGN_IN_KEY_ID', 'APPLE_TEAM_ID'],
+  APP_STORE_APP_ID: ['APP_STORE_ROOT_CERT_FILE'],
+  APP_STORE_ROOT_CERT_FILE: ['APP_STORE_APP_ID'],
+};
+
+function missingCompanions(given: Environment): string[] {
+  return Object.entries(COMPANIONS).flatMap(([name, companions]) =>
+    companions
+      .filter((companion) => name in given && !(companion in given))
+      .map((companion) => `${companion} is not set, and ${name} needs it.`),
+  );
+}
 
 export class SettingsError extends Error {}
 
@@ -26,10 +57,11 @@ export class SettingsError extends Error {}
 export function readSettings(environment: Environment): Settings {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const result = settingsSchema.safeParse(given);
-  if (result.success) return result.data;
-  const lines = result.error.issues.map(({ path, message }) => {
+  const missing = missingCompanions(given);
+  if (result.success && missing.length === 0) return result.data;
+  const lines = (result.error?.issues ?? []).map(({ path, message }) => {
     const name = String(path[0]);
     return name in given ? `${name} is not valid: ${message}` : `${name} is not set.`;
   });
-  throw new SettingsError(lines.join('\n'));
+  throw new SettingsError([...lines, ...missing].join('\n'));
 }
