@@ -62,6 +62,10 @@ export const groupSettingsSchema = z.object({
     .transform((chosen) => TOOLS.filter((tool) => chosen.includes(tool))),
 });
 
+export type GroupSettings = z.output<typeof groupSettingsSchema>;
+
+export const groupEditSchema = groupSettingsSchema.partial();
+
 export const newGroupSchema = groupSettingsSchema.extend({ id });
 export type NewGroup = z.output<typeof newGroupSchema>;
 

@@ -1,3 +1,7 @@
+import { z } from 'zod';
+
+import { id, personName } from './fields';
+
 export const MEMBER_ROLES = ['owner', 'member'] as const;
 export const MEMBER_STATUSES = ['active', 'removed'] as const;
 
@@ -33,3 +37,28 @@ export function isGuest(member: Member): boolean {
 export function isFormer(member: Member): boolean {
   return member.userId === null && member.guestName === null;
 }
+
+/** A guest's seat that an account has taken over. */
+export function isClaimed(member: Member): boolean {
+  return member.userId !== null && member.guestName !== null;
+}
+
+export function canOwn(member: Member): member is Member & { userId: string } {
+  return isActive(member) && member.userId !== null;
+}
+
+/** Who the group could pass to, in join order. While there is anyone, the owner cannot leave. */
+export function possibleOwners<Seat extends Member>(members: readonly Seat[]): Seat[] {
+  return members.filter((member) => canOwn(member) && member.role !== 'owner');
+}
+
+export const guestSchema = z.object({ displayName: personName });
+
+/** A client that gives the `id` can send the request again without adding a second guest. */
+export const newGuestSchema = guestSchema.extend({ id: id.optional() });
+export type NewGuest = z.output<typeof newGuestSchema>;
+
+export const memberEditSchema = guestSchema.extend({ excludeFromRequests: z.boolean() }).partial();
+export type MemberEdit = z.output<typeof memberEditSchema>;
+
+export const handOverSchema = z.object({ memberId: id });

@@ -1,12 +1,10 @@
-import { groupSettingsSchema, newGroupSchema } from '@/shared/groups';
+import { groupEditSchema, newGroupSchema } from '@/shared/groups';
 import { parseOrRefuse } from '@/shared/issues';
 
 import { changeAsOwner, getMyGroup, listMyGroups } from '../lib/groups/access';
 import { createGroup, deleteGroup, updateGroup } from '../lib/groups/lifecycle';
 import { accessOf, callerOf } from '../middleware/guards';
 import type { Feature } from './feature';
-
-const groupEditSchema = groupSettingsSchema.partial();
 
 export const groupRoutes: Feature = ({ user, group }, services) => {
   user.get('/groups', async (_request, response) => {

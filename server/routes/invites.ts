@@ -1,11 +1,18 @@
+import type { Request, Response } from 'express';
+import { ipKeyGenerator } from 'express-rate-limit';
+
 import { joinSchema } from '@/shared/invites';
 import { parseOrRefuse } from '@/shared/issues';
 
 import { changeAsOwner } from '../lib/groups/access';
 import { liveInvite, replaceInvite } from '../lib/groups/invites';
-import { joinGroup } from '../lib/groups/join';
+import { type Invitee, joinGroup, previewInvite } from '../lib/groups/join';
 import { accessOf, callerOf } from '../middleware/guards';
 import type { Feature } from './feature';
+
+function inviteeOf(request: Request, response: Response): Invitee {
+  return { userId: callerOf(response).userId, address: ipKeyGenerator(request.ip ?? '') };
+}
 
 export const inviteRoutes: Feature = ({ user, group }, services) => {
   group.get('/invite', async (_request, response) => {
@@ -16,8 +23,14 @@ export const inviteRoutes: Feature = ({ user, group }, services) => {
     response.json(await changeAsOwner(services, accessOf(response), replaceInvite));
   });
 
-  user.post('/join', async (request, response) => {
+  // A POST keeps the code out of URLs, and so out of a proxy's logs.
+  user.post('/join/preview', async (request, response) => {
     const { code } = parseOrRefuse(joinSchema, request.body);
-    response.json(await joinGroup(services, callerOf(response).userId, code));
+    response.json(await previewInvite(services, inviteeOf(request, response), code));
+  });
+
+  user.post('/join', async (request, response) => {
+    const fields = parseOrRefuse(joinSchema, request.body);
+    response.json(await joinGroup(services, inviteeOf(request, response), fields));
   });
 };

@@ -18,11 +18,13 @@ function randomCode(): string {
   ).join('');
 }
 
-export async function replaceInvite(
-  { db, group, now }: GroupChange,
-  actor: Member,
-): Promise<Invite> {
+export async function endInvite({ db, group }: GroupChange): Promise<void> {
   await db.delete(invites).where(eq(invites.groupId, group.id));
+}
+
+export async function replaceInvite(change: GroupChange, actor: Member): Promise<Invite> {
+  const { db, group, now } = change;
+  await endInvite(change);
   const expiresAt = instantAfter(new Date(now), INVITE_LIFE_DAYS * DAY_MS);
   // Draws again if another group holds the code.
   for (;;) {

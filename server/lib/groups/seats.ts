@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 
 import { listMembers } from '@/server/db/group-sql';
-import { invites, memberships } from '@/server/db/schema/groups';
+import { memberships } from '@/server/db/schema/groups';
 import { Refusal } from '@/shared/errors';
 import type { Change } from '@/shared/events';
 import { LIMITS } from '@/shared/limits';
@@ -25,7 +25,11 @@ export function requireFreeSeat(change: GroupChange): void {
   }
 }
 
-async function announceSeat(change: GroupChange, kind: Change, memberId: string): Promise<Member> {
+export async function announceSeat(
+  change: GroupChange,
+  kind: Change,
+  memberId: string,
+): Promise<Member> {
   change.members.splice(0, Infinity, ...(await listMembers(change.connection, change.group.id)));
   change.advance('members', kind, memberId);
   const seat = findSeat(change, memberId);
@@ -36,9 +40,9 @@ async function announceSeat(change: GroupChange, kind: Change, memberId: string)
 export async function addSeat(
   change: GroupChange,
   holder: { userId: string } | { guestName: string },
+  id: string = randomUUID(),
 ): Promise<Member> {
   requireFreeSeat(change);
-  const id = randomUUID();
   await change.db.insert(memberships).values({
     ...holder,
     id,
@@ -61,9 +65,8 @@ export async function updateSeat(
   return announceSeat(change, 'updated', memberId);
 }
 
-/** Keeps the seat and its records. The invite ends too, or they could walk straight back in. */
+/** Keeps the seat and its records. */
 export async function removeSeat(change: GroupChange, seat: Member): Promise<void> {
   if (!isActive(seat)) return;
-  await change.db.delete(invites).where(eq(invites.groupId, change.group.id));
   await updateSeat(change, seat.id, { status: 'removed', removedAt: change.now });
 }
