@@ -9,3 +9,10 @@ const serverUrl =
   Platform.OS === 'web' ? window.location.origin : String(Constants.expoConfig?.extra?.serverUrl);
 
 startApp(realServices(serverUrl));
+
+// Browsers offer service workers over HTTPS only. Without one, only the page's offline start is lost.
+if (Platform.OS === 'web')
+  window.addEventListener(
+    'load',
+    () => void navigator.serviceWorker?.register('/service-worker.js').catch(() => undefined),
+  );

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { Billing } from './billing';
 import type { SignInStore } from './device/sign-in-store';
 import type { ReplicaServices } from './sync/replica';
 
@@ -10,6 +11,8 @@ export interface Services extends ReplicaServices {
   /** Where links that people share, such as invites, point. */
   linkUrl: string;
   signInStore: SignInStore;
+  /** Absent in a build that has no store to buy from. */
+  billing?: Billing;
   /** Further ways to sign in, shown below the app's own. */
   SignInExtras?: ComponentType;
 }

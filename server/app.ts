@@ -4,6 +4,7 @@ import express, { type Express, type RequestHandler } from 'express';
 import { errorResponder, notFound } from './middleware/errors';
 import { securityHeaders } from './middleware/security-headers';
 import { apiRouter } from './routes';
+import { appLinksRouter } from './routes/app-links';
 import { hubNegotiateRouter } from './routes/hub-negotiate';
 import { webRouter } from './routes/web';
 import type { Services } from './services';
@@ -27,6 +28,7 @@ export function createApp(services: Services, { webDirectory, front }: AppOption
   app.use(securityHeaders(services.settings));
   app.use('/api', compression({ threshold: COMPRESS_FROM_BYTES }), apiRouter(services));
   app.use(hubNegotiateRouter(services));
+  app.use('/.well-known', appLinksRouter(services.settings));
   if (webDirectory) app.use(webRouter(webDirectory));
   app.use(notFound, errorResponder(services.logger));
   return app;

@@ -8,8 +8,7 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { KeyboardProvider } from '@/components/ui/keyboard';
 import { PaperProvider } from 'react-native-paper';
 
 import { ConfirmHost } from '@/components/ui/ConfirmHost';
@@ -40,17 +39,15 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
   }, [ready]);
 
   return (
-    <GestureHandlerRootView>
-      <KeyboardProvider>
-        <PaperProvider theme={PAPER_THEMES[scheme]} settings={PAPER_SETTINGS}>
-          <ThemeProvider value={NAVIGATION_THEMES[scheme]}>
-            <StatusBar style="auto" />
-            <SessionProvider>{ready && children}</SessionProvider>
-            <ConfirmHost />
-            <ToastHost />
-          </ThemeProvider>
-        </PaperProvider>
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+    <KeyboardProvider>
+      <PaperProvider theme={PAPER_THEMES[scheme]} settings={PAPER_SETTINGS}>
+        <ThemeProvider value={NAVIGATION_THEMES[scheme]}>
+          <StatusBar style="auto" />
+          <SessionProvider>{ready && children}</SessionProvider>
+          <ConfirmHost />
+          <ToastHost />
+        </ThemeProvider>
+      </PaperProvider>
+    </KeyboardProvider>
   );
 }

@@ -3,10 +3,12 @@ import helmet from 'helmet';
 
 import type { Settings } from '../settings';
 
-export function securityHeaders({ PUBLIC_URL }: Settings): RequestHandler {
+export function securityHeaders({ PUBLIC_URL, GOOGLE_WEB_CLIENT_ID }: Settings): RequestHandler {
   const isHttps = PUBLIC_URL.startsWith('https:');
   return helmet({
     strictTransportSecurity: isHttps,
+    // Google's sign-in window hands its result to the page that opened it.
+    crossOriginOpenerPolicy: !GOOGLE_WEB_CLIENT_ID,
     contentSecurityPolicy: {
       directives: {
         // Files are fetched with the bearer token, then shown from memory.
