@@ -11,6 +11,8 @@ import { Refusal } from '@/shared/errors';
 import { type FileType, requireFileSize, requireFileType, tooLarge } from '@/shared/files';
 import { LIMITS } from '@/shared/limits';
 
+import { INCOMING_FOLDER, storedPath } from './stored-files';
+
 export interface Upload {
   /** A temporary file. `keepUpload` makes it last. */
   path: string;
@@ -29,10 +31,6 @@ interface Incoming {
 const MOST_FIELDS = 16;
 /** Room beside the file for the text parts and every part's headers. */
 const FORM_BYTES = 2 * LIMITS.jsonBodyBytes;
-
-export function incomingFolder({ UPLOAD_DIR }: Settings): string {
-  return path.resolve(UPLOAD_DIR, 'incoming');
-}
 
 /** A fault of the disk stays as it is. Any other is the sender's. */
 function explain(error: unknown, limitBytes: number): unknown {
@@ -77,8 +75,9 @@ export async function receiveUpload<Result>(
   if (Number(request.headers['content-length']) > limitBytes + FORM_BYTES)
     throw tooLarge(limitBytes);
 
-  await mkdir(incomingFolder(settings), { recursive: true });
-  const folder = await mkdtemp(incomingFolder(settings) + path.sep);
+  const parent = storedPath(settings, INCOMING_FOLDER);
+  await mkdir(parent, { recursive: true });
+  const folder = await mkdtemp(parent + path.sep);
   try {
     return await work(await streamTo(folder, incoming));
   } finally {

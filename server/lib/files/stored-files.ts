@@ -7,6 +7,9 @@ import type { Settings } from '@/server/settings';
 
 import type { Upload } from './receive-upload';
 
+/** Where uploads wait while they are received and judged. */
+export const INCOMING_FOLDER = 'incoming';
+
 /** `name` is a path under UPLOAD_DIR that the server made up. It never holds a user's text. */
 export function storedPath({ UPLOAD_DIR }: Settings, name: string): string {
   return path.resolve(UPLOAD_DIR, name);

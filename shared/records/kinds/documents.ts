@@ -1,9 +1,12 @@
 import { z } from 'zod';
 
+import { Refusal } from '../../errors';
 import { id, optional, title } from '../../fields';
 import type { KindRules, Stored } from '../rules';
 
 export const DOCUMENT_KINDS = ['ticket', 'reservation', 'other'] as const;
+
+export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 
 export const documentSchema = z.object({
   title,
@@ -36,4 +39,9 @@ export const documents: KindRules<typeof documentSchema, Derived> = {
     sizeBytes: previous?.sizeBytes ?? 0,
     uploadedBy: previous?.uploadedBy ?? actorId,
   }),
+  check({ fileRef }, { previous }) {
+    if (!fileRef) throw new Refusal('upload_needed');
+    // Its file went when it was deleted, so there is nothing to restore.
+    if (previous?.deleted) throw new Refusal('record_deleted');
+  },
 };
