@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,7 +9,8 @@ import type { Load } from '@/hooks/useLoad';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { LoadState } from './LoadState';
 
-interface Props<Entry> {
+export interface ListProps<Entry> {
+  ref?: Ref<FlashListRef<Entry>>;
   items: readonly Entry[];
   renderItem(item: Entry, index: number): ReactElement;
   /** Rows of one type are recycled for each other. */
@@ -40,11 +41,13 @@ export function List<Entry extends { id: string }>({
   footer,
   onEndReached,
   bare,
-}: Props<Entry>): ReactNode {
+  ref,
+}: ListProps<Entry>): ReactNode {
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.between;
   if (load && load.status !== 'ready') return <LoadState load={load} onRetry={onRetry} />;
   return (
     <FlashList
+      ref={ref}
       data={items}
       keyExtractor={({ id }) => id}
       getItemType={typeOf}

@@ -9,7 +9,7 @@ interface KeyboardParts {
   KeyboardProvider: ComponentType<PropsWithChildren>;
   KeyboardAwareScrollView: ComponentType<KeyboardAwareScrollViewProps>;
   KeyboardStickyView: ComponentType<KeyboardStickyViewProps>;
-  KeyboardAvoidingView: ComponentType<ViewProps & { behavior: 'padding' }>;
+  KeyboardAvoidingView: ComponentType<ViewProps & { behavior?: 'padding' }>;
 }
 
 const BROWSER_PARTS: KeyboardParts = {
