@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { sweepFilesJob } from './lib/documents/sweep-files';
 import type { Services } from './services';
 
 /** Work that repeats. Every process runs every job, so each must be safe to run twice at once. */
@@ -9,7 +10,7 @@ export interface Job {
   run(services: Services): Promise<unknown>;
 }
 
-const JOBS: Job[] = [];
+const JOBS: Job[] = [sweepFilesJob,];
 
 /** Runs each job now and then at its interval. Returns how to stop them, which waits for a run. */
 export function startJobs(services: Services): () => Promise<void> {

@@ -7,6 +7,7 @@ import { applyMigrations, drizzleOn, openPool } from './db/connection';
 import { startJobs } from './jobs';
 import { openBus } from './lib/realtime/bus';
 import { attachHub } from './lib/realtime/hub';
+import { MINUTE_MS } from './lib/time';
 import type { Providers, Services } from './services';
 
 export interface RunningServer {
@@ -31,7 +32,8 @@ export async function startServer(
   const bus = await openBus(settings.DATABASE_URL, logger);
   const services: Services = { ...providers, pool, bus, db: drizzleOn(pool) };
 
-  const server = createServer(createApp(services, options));
+  // Long enough for the largest upload over a weak signal.
+  const server = createServer({ requestTimeout: 15 * MINUTE_MS },createApp(services, options));
   const stopHub = attachHub(server, services);
   await once(server.listen(settings.PORT, settings.HOST), 'listening');
   const stopJobs = startJobs(services);

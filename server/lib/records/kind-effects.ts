@@ -1,5 +1,6 @@
 import type { Kind } from '@/shared/records/kinds';
 
+import { documentEffects } from '../documents/document-files';
 import type { GroupChange } from '../groups/group-change';
 import { ledgerEffects } from '../money/ledger-effects';
 import type { Version } from './store-versions';
@@ -12,4 +13,5 @@ export interface KindEffects {
 export const KIND_EFFECTS: Partial<Record<Kind, KindEffects>> = {
   expenses: ledgerEffects('expenses'),
   repayments: ledgerEffects('repayments'),
+  documents: documentEffects,
 };
