@@ -21,9 +21,23 @@ export const DOCUMENT_TYPES: readonly FileType[] = [
   'image/heif',
 ];
 
-/** What people call a type, such as "PDF". In lower case it is the file extension. */
-export function typeName(type: FileType): string {
-  return TYPE_NAMES[type];
+/** What people call a type, such as "PDF". Undefined for one that is never accepted. */
+export function typeName(mime: string): string | undefined {
+  return Object.entries(TYPE_NAMES).find(([type]) => type === mime)?.[1];
+}
+
+export function extensionOf(mime: string): string {
+  return typeName(mime)?.toLowerCase() ?? 'bin';
+}
+
+// At four bytes a character, this stays within every file system's 255.
+const LONGEST_STEM = 60;
+
+/** A name with an extension, made fit for any file system. */
+export function safeFileName(name: string): string {
+  const dot = name.lastIndexOf('.');
+  const stem = name.slice(0, dot).replace(/^\.+|[\0-\x1f\\/:*?"<>|%#[\]{}^`]+/g, '_');
+  return [...stem].slice(0, LONGEST_STEM).join('') + name.slice(dot);
 }
 
 export function tooLarge(limitBytes: number): Refusal {

@@ -9,14 +9,13 @@ import {
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
 
-export interface PickedFile {
-  uri: string;
+import type { FileContent } from './file-store';
+
+export interface PickedFile extends FileContent {
   name: string;
   /** What the picker claims. Only the server's look at the content counts. */
   mime: string;
   sizeBytes: number;
-  /** The content, in a browser. */
-  blob?: Blob;
 }
 
 interface PickerAsset {
