@@ -1,0 +1,107 @@
+// The script of the map page, which runs in a WebView or an iframe. scripts/build-map.mts bundles it.
+import { control, latLngBounds, map as createMap } from 'leaflet';
+
+import { nearLongitude, unbroken } from '../longitudes';
+import type { Command, Framing, Report, Scene } from '../messages';
+import { unpackTowns } from '../towns';
+import { Markers } from './markers';
+import { Basemap, MAX_ZOOM } from './tiles';
+
+declare const ReactNativeWebView: { postMessage(text: string): void };
+
+const NEIGHBOURHOOD_ZOOM = 15;
+const REGION_ZOOM = 9;
+const inIframe = window.parent !== window;
+
+function report(message: Report): void {
+  const text = JSON.stringify(message);
+  if (inIframe) window.parent.postMessage(text, '*');
+  else ReactNativeWebView.postMessage(text);
+}
+
+function embedded<Data>(id: string): Data {
+  return JSON.parse(document.getElementById(id)?.textContent ?? '') as Data;
+}
+
+const map = createMap('map', {
+  center: [30, 0],
+  zoom: 1,
+  maxZoom: MAX_ZOOM,
+  minZoom: 0,
+  // An animated zoom reports no positions on its way, so the app's line would leave its pins.
+  zoomAnimation: false,
+  fadeAnimation: false,
+  zoomControl: false,
+  attributionControl: false,
+  // iOS sends no event for a long press, and Leaflet makes up for that only in Safari itself.
+  tapHold: /iPhone|iPad|Macintosh/.test(navigator.userAgent),
+});
+control.scale({ imperial: false, position: 'topleft' }).addTo(map);
+
+const markers = new Markers(map, unpackTowns(embedded('towns')), (id) =>
+  report({ type: 'pin', id }),
+);
+let basemap: Basemap | undefined;
+let scene: Scene | undefined;
+/** Kept until the user moves the map, since a hidden or resized map has to be framed again. */
+let framing: Framing | undefined;
+
+function reportRoute(): void {
+  if (!scene?.route.length) return;
+  const route = unbroken(scene.route);
+  const middle = latLngBounds(route).getCenter().lng;
+  const shift = nearLongitude(middle, map.getCenter().lng) - middle;
+  const points = route.map(({ lat, lng }) => map.latLngToContainerPoint([lat, lng + shift]));
+  report({ type: 'route', points });
+}
+
+function show(next: Scene): void {
+  scene = next;
+  for (const [name, color] of Object.entries(next.colors))
+    document.body.style.setProperty(`--${name}`, color);
+  basemap ??= new Basemap(embedded('shapes'), next.colors).addTo(map);
+  basemap.recolor(next.colors);
+  markers.draw(next);
+  reportRoute();
+}
+
+function frame(): void {
+  if (!framing || map.getSize().y === 0) return;
+  const { centre, positions } = framing;
+  const all = centre ? [centre, ...positions] : positions;
+  const [first] = all;
+  if (!first) return;
+  const box = latLngBounds(all.map(({ lat, lng }) => [lat, nearLongitude(lng, first.lng)]));
+  if (centre) {
+    for (const corner of [box.getNorthWest(), box.getSouthEast()])
+      box.extend(map.unproject(map.project(centre).multiplyBy(2).subtract(map.project(corner))));
+  }
+  // A lone spot is shown from far enough to have towns and coasts around it.
+  const isOneSpot = box.getNorthWest().equals(box.getSouthEast(), 1e-6);
+  const maxZoom = isOneSpot ? Math.max(REGION_ZOOM, map.getZoom()) : NEIGHBOURHOOD_ZOOM;
+  map.fitBounds(box, { maxZoom, padding: map.getSize().multiplyBy(0.17), animate: false });
+}
+
+function obey(command: Command): void {
+  if (command.type === 'scene') return show(command.scene);
+  framing = command.type === 'frame' ? command.framing : undefined;
+  if (command.type === 'zoom') map.setZoom(map.getZoom() + command.by);
+  else frame();
+}
+
+map.on('move', reportRoute);
+map.on('moveend', () => scene && markers.draw(scene));
+map.on('resize', frame);
+map.on('contextmenu', ({ latlng }) => report({ type: 'hold', position: latlng.wrap() }));
+for (const gesture of ['pointerdown', 'wheel', 'keydown'])
+  window.addEventListener(gesture, () => (framing = undefined), { capture: true });
+
+// Android sends its messages to the document, which the window hears only while capturing.
+window.addEventListener(
+  'message',
+  ({ data, source }) => {
+    if (!inIframe || source === window.parent) obey(JSON.parse(data) as Command);
+  },
+  { capture: true },
+);
+report({ type: 'ready' });
