@@ -97,7 +97,22 @@ export class Replica {
   }
 
   /** Resolves once the edit is safe on the device, and throws `NotStored` if it is not. */
-  async write(edit: Edit): Promise<void> {
+  write(edit: Edit): Promise<void> {
+    return this.enqueue({ ...edit, writeId: this.services.newId() });
+  }
+
+  /** Sends writes that were listed as not saved once more, unchanged. */
+  async retry(writes: readonly QueuedWrite[]): Promise<void> {
+    await this.outbox.requeue(writes);
+    void this.courier.flush();
+  }
+
+  /** Sends writes that lost to a later edit once more, as if they were made now. */
+  async overrule(writes: readonly QueuedWrite[]): Promise<void> {
+    for (const write of writes) await this.enqueue({ ...write, refusal: undefined });
+  }
+
+  private async enqueue(edit: Omit<QueuedWrite, 'sequence' | 'updatedAt'>): Promise<void> {
     const held = await (await this.cache.findCopy(edit.groupId))?.kinds[edit.kind].held();
     await this.outbox.add((pending) => {
       const now = this.services.now();
@@ -106,14 +121,8 @@ export class Replica {
         stampEdit(now, held?.records.get(edit.id)),
         stampEdit(now, lastQueued),
       );
-      return { ...edit, updatedAt, writeId: this.services.newId() };
+      return { ...edit, updatedAt };
     });
-    void this.courier.flush();
-  }
-
-  /** Sends writes that were listed as not saved once more, unchanged. */
-  async retry(writes: readonly QueuedWrite[]): Promise<void> {
-    await this.outbox.requeue(writes);
     void this.courier.flush();
   }
 

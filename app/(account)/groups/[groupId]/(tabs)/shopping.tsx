@@ -1,1 +1,1 @@
-export { default } from '@/app/+not-found';
+export { ShoppingScreen as default } from '@/components/shopping/ShoppingScreen';

@@ -1,0 +1,89 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, type RefObject, useCallback, useEffect, useRef } from 'react';
+import type { ScrollView } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
+import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
+
+import { SPACE } from '@/constants/layout';
+import { tapFeedback } from '@/lib/device/haptics';
+
+import { IconButton } from './IconButton';
+
+// It goes around the whole list, or on Android the scroll view would take the drag for itself.
+export { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+interface Props<Entry> {
+  /** The list around these rows, which scrolls when a drag nears its edge. */
+  list: RefObject<FlashListRef<Entry> | null>;
+  items: Entry[];
+  renderItem(item: Entry, handle: ReactNode, index: number): ReactNode;
+  handleLabelOf(item: Entry): string;
+  onMove(id: string, to: number): void;
+  onTap(id: string): void;
+}
+
+/** The part of `DragList` that needs the drag library, and so loads later. */
+export function DraggableRows<Entry extends { id: string }>({
+  list,
+  items,
+  renderItem,
+  handleLabelOf,
+  onMove,
+  onTap,
+}: Props<Entry>): ReactNode {
+  const scrollable = useAnimatedRef<ScrollView>();
+  useEffect(() => {
+    scrollable(list.current?.getNativeScrollRef());
+  }, [list, scrollable]);
+
+  // A handle lifts its row at first touch, so a tap is a drag that went nowhere.
+  const drag = useRef<'none' | 'lifted' | 'moved'>('none');
+
+  const renderRow = useCallback<SortableGridRenderItem<Entry>>(
+    ({ item, index }) =>
+      renderItem(
+        item,
+        <Sortable.Handle>
+          <IconButton
+            icon="reorder-two"
+            color="muted"
+            label={handleLabelOf(item)}
+            onPress={() => drag.current === 'none' && onTap(item.id)}
+          />
+        </Sortable.Handle>,
+        index,
+      ),
+    [renderItem, handleLabelOf, onTap],
+  );
+
+  return (
+    <Sortable.Grid
+      data={items}
+      renderItem={renderRow}
+      rowGap={SPACE.between}
+      scrollableRef={scrollable}
+      customHandle
+      overDrag="vertical"
+      enableActiveItemSnap={false}
+      activeItemScale={1.02}
+      inactiveItemOpacity={1}
+      dragActivationDelay={0}
+      dragActivationFailOffset={Infinity}
+      activationAnimationDuration={150}
+      dropAnimationDuration={150}
+      onDragStart={() => {
+        drag.current = 'lifted';
+        tapFeedback();
+      }}
+      onOrderChange={() => {
+        drag.current = 'moved';
+        tapFeedback();
+      }}
+      onDragEnd={({ key, fromIndex, toIndex }) => fromIndex !== toIndex && onMove(key, toIndex)}
+      onActiveItemDropped={({ key }) => {
+        if (drag.current === 'lifted') onTap(key);
+        drag.current = 'none';
+      }}
+    />
+  );
+}
