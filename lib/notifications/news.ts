@@ -94,7 +94,7 @@ const RULES: { [K in Kind]?: Rule<K> } = {
     if (!isNewlyAsked || request.deleted) return null;
     return {
       body: t('request', { name: nameOf(request.updatedBy), title: request.title }),
-      href: href('documents'),
+      href: href(`documents/requests/${request.id}`),
     };
   },
 };

@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+
+import { and, eq } from 'drizzle-orm';
+
+import { appliedWrites } from '@/server/db/schema/groups';
+import type { Services } from '@/server/services';
+import { Refusal } from '@/shared/errors';
+import { isActive } from '@/shared/members';
+import { type GroupState, judgeWrite } from '@/shared/records/judge-write';
+import type { ImportOptions } from '@/shared/transfer/import';
+
+import { type Access, changeAsMember } from '../groups/access';
+import type { GroupChange } from '../groups/group-change';
+import { addSeat } from '../groups/seats';
+import { groupStateOf } from '../records/apply-write';
+import { storeNumbered, takeRevision, type Version } from '../records/store-versions';
+import type { ConvertedEntry } from './convert-entries';
+import { expenseFields, repaymentFields } from './entry-fields';
+import type { ImportPlan } from './plan-import';
+
+const BATCH_ROWS = 250;
+
+/** Whether this very import was stored before. If not, its `writeId` is claimed for it. */
+async function isRetry(
+  { db, group }: GroupChange,
+  writeId: string,
+  fingerprint: string,
+): Promise<boolean> {
+  const [applied] = await db
+    .select({ isSame: eq(appliedWrites.recordId, fingerprint) })
+    .from(appliedWrites)
+    .where(and(eq(appliedWrites.groupId, group.id), eq(appliedWrites.writeId, writeId)));
+  if (applied?.isSame) return true;
+  if (applied) throw new Refusal('write_id_reused');
+  await db.insert(appliedWrites).values({ groupId: group.id, writeId, recordId: fingerprint });
+  return false;
+}
+
+async function seatFor(
+  change: GroupChange,
+  guestName: string,
+  memberId: string | null | undefined,
+): Promise<string> {
+  if (!memberId) return (await addSeat(change, { guestName })).id;
+  const member = change.members.find(({ id }) => id === memberId);
+  if (!member) throw new Refusal('unknown_member');
+  if (!isActive(member)) throw new Refusal('removed_member', { memberId });
+  return memberId;
+}
+
+async function storeBatch(
+  change: GroupChange,
+  state: GroupState,
+  seatIds: string[],
+  entries: ConvertedEntry[],
+): Promise<void> {
+  const seating = { ...state, seatIds };
+  const versions = { expenses: [] as Version[], repayments: [] as Version[] };
+  for (const entry of entries) {
+    const kind = entry.isRepayment ? 'repayments' : 'expenses';
+    const fields = (entry.isRepayment ? repaymentFields : expenseFields)(entry, seating);
+    const id = randomUUID();
+    const after = await judgeWrite(
+      { kind, id, writeId: id, action: 'put', updatedAt: change.now, fields },
+      undefined,
+      state,
+    );
+    const version = { before: undefined, after };
+    takeRevision(change, kind, version);
+    versions[kind].push(version);
+  }
+  // PostgreSQL stores one batch while the next is made, and other requests get their turn here.
+  await Promise.all(change.unanswered);
+  storeNumbered(change, 'expenses', versions.expenses);
+  storeNumbered(change, 'repayments', versions.repayments);
+}
+
+/** Stores all of a plan, with its guests, or none of it. */
+export async function storeImport(
+  services: Services,
+  access: Access,
+  { summary, entries, currency, openQuestion, fingerprint }: ImportPlan,
+  options: ImportOptions,
+): Promise<void> {
+  await changeAsMember(services, access, async (change, actor) => {
+    const { group, liveCounts } = change;
+    if (options.writeId && (await isRetry(change, options.writeId, fingerprint))) return;
+    if (liveCounts.expenses || liveCounts.repayments) throw new Refusal('import_not_empty');
+    if (currency !== group.currency || (options.currency ?? currency) !== currency)
+      throw new Refusal('currency_changed', { currency: group.currency });
+    if (openQuestion) throw openQuestion;
+
+    const seatIds = [];
+    for (const [person, { name }] of summary.people.entries())
+      seatIds.push(await seatFor(change, name, options.people[person]));
+    const state = groupStateOf(change, actor.id);
+    for (let start = 0; start < entries.length; start += BATCH_ROWS)
+      await storeBatch(change, state, seatIds, entries.slice(start, start + BATCH_ROWS));
+  });
+}
