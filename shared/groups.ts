@@ -72,3 +72,7 @@ export type NewGroup = z.output<typeof newGroupSchema>;
 export function isCurrencyLocked(group: Pick<Group, 'heads'>): boolean {
   return Boolean(group.heads.expenses ?? group.heads.repayments);
 }
+
+export function withTool(tools: readonly Tool[], tool: Tool, on: boolean): Tool[] {
+  return TOOLS.filter((each) => (each === tool ? on : tools.includes(each)));
+}

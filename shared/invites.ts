@@ -21,9 +21,13 @@ export function inviteLink(linkUrl: string, code: string): string {
   return `${linkUrl}/join/${code}`;
 }
 
+export function codeInLink(pasted: string): string | undefined {
+  return CODE_IN_LINK.exec(pasted)?.[1];
+}
+
 /** Reads a code in any letter case and with stray spaces, or out of a pasted link or message. */
 export function readInviteCode(typed: string): string {
-  return (CODE_IN_LINK.exec(typed)?.[1] ?? typed).replace(/[\s-]/g, '').toUpperCase();
+  return (codeInLink(typed) ?? typed).replace(/[\s-]/g, '').toUpperCase();
 }
 
 export const joinSchema = z.object({

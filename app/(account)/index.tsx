@@ -1,1 +1,1 @@
-export { default } from '@/app/+not-found';
+export { GroupsScreen as default } from '@/components/groups/GroupsScreen';

@@ -5,6 +5,7 @@ import type { Services } from '@/server/services';
 import { Refusal } from '@/shared/errors';
 import { type Group, isCurrencyLocked, type MyGroup, type NewGroup } from '@/shared/groups';
 
+import { removeGroupFiles } from '../documents/document-files';
 import { getMyGroup } from './access';
 import type { GroupChange } from './group-change';
 import { requireRoomForGroup } from './group-limit';
@@ -50,6 +51,7 @@ export async function updateGroup(change: GroupChange, edit: GroupEdit): Promise
 }
 
 export async function deleteGroup(change: GroupChange): Promise<void> {
+  removeGroupFiles(change);
   change.advance('group', 'deleted', change.group.id);
   await change.db.delete(groups).where(eq(groups.id, change.group.id));
 }

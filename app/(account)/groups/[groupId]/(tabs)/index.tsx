@@ -1,1 +1,1 @@
-export { default } from '@/app/+not-found';
+export { HomeScreen as default } from '@/components/home/HomeScreen';

@@ -1,0 +1,1 @@
+export { DeleteGroupScreen as default } from '@/components/groups/DeleteGroupScreen';

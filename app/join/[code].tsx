@@ -1,0 +1,1 @@
+export { InviteLanding as default } from '@/components/groups/InviteLanding';
