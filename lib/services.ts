@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { Billing } from './billing';
+import type { FileStore } from './device/file-store';
 import type { SignInStore } from './device/sign-in-store';
 import type { ReplicaServices } from './sync/replica';
 
@@ -10,6 +11,7 @@ export interface Services extends ReplicaServices {
   serverUrl: string;
   /** Where links that people share, such as invites, point. */
   linkUrl: string;
+  files: FileStore;
   signInStore: SignInStore;
   /** Absent in a build that has no store to buy from. */
   billing?: Billing;

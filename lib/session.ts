@@ -1,5 +1,6 @@
 import type { SignIn, User } from '@/shared/users';
 
+import { forgetFiles } from './documents/prune-files';
 import type { Services } from './services';
 import { Replica } from './sync/replica';
 import { Watched } from './watched';
@@ -45,6 +46,7 @@ export class Session {
     this.account.set(null);
     if (await this.isStored(account)) await this.services.signInStore.save(null);
     await account.replica.cache.erase();
+    await forgetFiles(this.services.files, account);
   }
 
   pause(): void {

@@ -1,12 +1,14 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { useDocumentEffects } from '@/components/documents/useDocumentEffects';
 import { AccountContext } from '@/context/SessionContext';
 import { useRefusalToasts } from '@/hooks/useRefusalToasts';
 import type { Account } from '@/lib/session';
 
 /** What runs for as long as someone is signed in. */
 function AccountEffects(): null {
+  useDocumentEffects();
   useRefusalToasts();
   return null;
 }

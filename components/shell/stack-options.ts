@@ -1,10 +1,13 @@
 import type { NativeStackNavigationOptions } from 'expo-router';
 
-const EDITOR_ROUTE = /(^|\/)(edit|new)[^/]*$/;
+/** Takes a route's name or a path. */
+export function isEditorRoute(name: string): boolean {
+  return /(^|\/)(edit|new)[^/]*$/.test(name);
+}
 
 /** Editors slide up like modals but stay in the stack, since iOS draws true modals over toasts. */
 export function stackOptions({ route }: { route: { name: string } }): NativeStackNavigationOptions {
-  return EDITOR_ROUTE.test(route.name)
+  return isEditorRoute(route.name)
     ? {
         headerShown: false,
         animation: 'slide_from_bottom',

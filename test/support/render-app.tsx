@@ -8,8 +8,9 @@ import { ServicesContext } from '@/context/ServicesContext';
 import type { Person } from '@/dev/person';
 import type { NetworkListener } from '@/lib/device/network';
 import type { Services } from '@/lib/services';
-import { sendWrite } from '@/lib/sync/send-write';
+import { sendWriteWithFiles } from '@/lib/sync/send-write';
 
+import { deviceMedia } from '../stand-ins/device-media';
 import type { MemoryServer } from '../stand-ins/memory-server';
 import { MemoryStorage } from '../stand-ins/memory-storage';
 
@@ -25,6 +26,7 @@ export function renderApp(
   let signIn = person && { token: person.token, user: person.user };
   let online = true;
   const networkListeners = new Set<NetworkListener>();
+  const files = deviceMedia(server, () => online);
   const services: Services = {
     serverUrl: 'https://tallyfolk.test',
     linkUrl: 'https://tallyfolk.test',
@@ -36,7 +38,8 @@ export function renderApp(
       networkListeners.add(listener);
       return () => networkListeners.delete(listener);
     },
-    sendWrite,
+    files,
+    sendWrite: sendWriteWithFiles(files),
     newId: randomUUID,
     now: () => new Date(),
     ...overrides,
