@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { AppShell } from '@/components/shell/AppShell';
 import { stackOptions } from '@/components/shell/stack-options';
 
+export { CrashScreen as ErrorBoundary } from '@/components/crash/CrashScreen';
+
 export default function RootLayout(): ReactNode {
   return (
     <AppShell>

@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { useDocumentEffects } from '@/components/documents/useDocumentEffects';
+import { useNotifications } from '@/components/notifications/useNotifications';
 import { AccountContext } from '@/context/SessionContext';
 import { useRefusalToasts } from '@/hooks/useRefusalToasts';
 import type { Account } from '@/lib/session';
@@ -10,6 +11,7 @@ import type { Account } from '@/lib/session';
 function AccountEffects(): null {
   useDocumentEffects();
   useRefusalToasts();
+  useNotifications();
   return null;
 }
 
