@@ -12,7 +12,8 @@ const COMPRESSORS = { br: promisify(brotliCompress), gz: promisify(gzip) };
 await generateSW({
   globDirectory: WEB_BUILD,
   globPatterns: ['index.html', '_expo/**/*.js', 'assets/**/{Inter_,Ionicons,mark}*'],
-  globIgnores: [],
+  // The map's data is fetched, and then kept, only once the map is opened.
+  globIgnores: ['**/*.generated-*'],
   dontCacheBustURLsMatching: /[0-9a-f]{32}/,
   maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
   navigateFallback: '/index.html',

@@ -17,9 +17,13 @@ export function fold(text: string): string {
     .replace(/[\u0300-\u036f]|[ßæœøłđı]/g, (letter) => PLAIN_LETTERS[letter] ?? '');
 }
 
+export function searchWords(query: string): string[] {
+  return fold(query).split(/\s+/).filter(Boolean);
+}
+
 /** Tests whether a text holds every word of the query, ignoring case and accents. */
 export function matcherFor(query: string): (text: string) => boolean {
-  const words = fold(query).split(/\s+/).filter(Boolean);
+  const words = searchWords(query);
   if (words.length === 0) return () => true;
   return (text) => {
     const folded = fold(text);

@@ -3,11 +3,13 @@ import { Platform } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import type { IconName } from '@/constants/icons';
+import { TOUCH_SIZE } from '@/constants/layout';
 import { useAction } from '@/hooks/useAction';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
-import { Item } from './Item';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
 
 interface Props {
   label: string;
@@ -15,6 +17,8 @@ interface Props {
   spokenLabel?: string;
   hint?: string;
   icon?: IconName;
+  /** Small type, for a switch under a title of its own. */
+  quiet?: boolean;
   value: boolean;
   disabled?: boolean;
 }
@@ -24,6 +28,7 @@ export function SwitchRow({
   spokenLabel = label,
   hint,
   icon,
+  quiet,
   onChange,
   ...props
 }: Props & { onChange(value: boolean): void }): ReactNode {
@@ -31,20 +36,26 @@ export function SwitchRow({
   // A browser's switch is smaller than a phone's unless it is given a size.
   const size = Platform.select({ web: { height: 26, width: 52 } });
   return (
-    <Item
-      title={label}
-      subtitle={hint}
-      leading={icon && <Icon name={icon} color="muted" />}
-      trailing={
-        <Switch
-          {...props}
-          aria-label={spokenLabel}
-          color={colors.secondary}
-          onValueChange={onChange}
-          style={size}
-        />
-      }
-    />
+    <Row style={{ minHeight: TOUCH_SIZE }}>
+      {icon && <Icon name={icon} color="muted" />}
+      <Column fill gap="hair">
+        <Text variant={quiet ? 'meta' : 'strong'} color={quiet ? 'muted' : 'text'}>
+          {label}
+        </Text>
+        {hint ? (
+          <Text variant="meta" color="muted">
+            {hint}
+          </Text>
+        ) : null}
+      </Column>
+      <Switch
+        {...props}
+        aria-label={spokenLabel}
+        color={colors.secondary}
+        onValueChange={onChange}
+        style={size}
+      />
+    </Row>
   );
 }
 
