@@ -239,6 +239,8 @@ CREATE TABLE "schedules" (
 	"end_date" date,
 	"time_zone" text NOT NULL,
 	"posted_through" date,
+	"next_date" date,
+	"paused" boolean NOT NULL,
 	CONSTRAINT "schedules_id_group_id_pk" PRIMARY KEY("id","group_id")
 );
 --> statement-breakpoint
@@ -438,6 +440,7 @@ CREATE INDEX "activity_subject_id_index" ON "activity" USING btree ("subject_id"
 CREATE UNIQUE INDEX "expenses_group_id_revision_index" ON "expenses" USING btree ("group_id","revision");--> statement-breakpoint
 CREATE UNIQUE INDEX "repayments_group_id_revision_index" ON "repayments" USING btree ("group_id","revision");--> statement-breakpoint
 CREATE UNIQUE INDEX "schedules_group_id_revision_index" ON "schedules" USING btree ("group_id","revision");--> statement-breakpoint
+CREATE INDEX "schedules_next_date_index" ON "schedules" USING btree ("next_date") WHERE not deleted and not paused;--> statement-breakpoint
 CREATE UNIQUE INDEX "places_group_id_revision_index" ON "places" USING btree ("group_id","revision");--> statement-breakpoint
 CREATE UNIQUE INDEX "events_group_id_revision_index" ON "events" USING btree ("group_id","revision");--> statement-breakpoint
 CREATE UNIQUE INDEX "notes_group_id_revision_index" ON "notes" USING btree ("group_id","revision");--> statement-breakpoint

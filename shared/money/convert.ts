@@ -1,7 +1,9 @@
 import { digitsOf } from './currencies';
 
+export const RATE_DECIMALS = 12;
+
 /** Units of the target currency for one unit of the source, as decimal text so it stays as typed. */
-export const RATE_PATTERN = /^(?=.*[1-9])\d{1,9}(\.\d{1,12})?$/;
+export const RATE_PATTERN = new RegExp(`^(?=.*[1-9])\\d{1,9}(\\.\\d{1,${RATE_DECIMALS}})?$`);
 
 /** The rate as an exact fraction between whole units. */
 export function rateFraction(rate: string): { numerator: bigint; denominator: bigint } {

@@ -17,6 +17,10 @@ export function sum(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
+export function sumOfValues(shares: readonly Share[]): number {
+  return sum(shares.map(({ value }) => value));
+}
+
 /** Floors each part, then gives the leftover one unit each, in order, to those with a weight. */
 export function apportion(amountMinor: number, weights: readonly number[]): number[] {
   // An amount times a weight can pass 2^53.

@@ -1,4 +1,6 @@
+import { sql } from 'drizzle-orm';
 import {
+  boolean,
   date,
   integer,
   json,
@@ -39,8 +41,15 @@ export const schedules = pgTable(
     endDate: date(),
     timeZone: text().notNull(),
     postedThrough: date(),
+    nextDate: date(),
+    paused: boolean().notNull(),
   },
-  (table) => recordKeys(table),
+  (table) => [
+    ...recordKeys(table),
+    index()
+      .on(table.nextDate)
+      .where(sql`not deleted and not paused`),
+  ],
 );
 
 export const schedulePayers = pgTable('schedule_payers', payer, (table) =>

@@ -4,14 +4,15 @@ import { Refusal } from '../../errors';
 import { day, noteText, optional, title } from '../../fields';
 import { addIssue } from '../../issues';
 import { convertMinor, RATE_PATTERN } from '../../money/convert';
-import { amountMinor, currencyCode, payerList, shareList } from '../../money/fields';
 import {
-  type OwedShare,
-  SPLIT_MODES,
-  splitAmount,
-  sum,
-  WHOLE_IN_BASIS_POINTS,
-} from '../../money/split';
+  amountMinor,
+  checkWeights,
+  currencyCode,
+  expectNoDifference,
+  payerList,
+  shareList,
+} from '../../money/fields';
+import { type OwedShare, SPLIT_MODES, splitAmount, sum, sumOfValues } from '../../money/split';
 import type { KindRules, Stored } from '../rules';
 
 export const CATEGORIES = ['rent', 'groceries', 'dining', 'travel', 'utilities', 'other'] as const;
@@ -44,21 +45,15 @@ export const costFields = z.object({
 });
 export type Cost = z.output<typeof costFields>;
 
-/** Sum issues carry `difference`: what is left to assign, or below zero, what is over. */
 export function checkCostAddsUp(cost: Cost, context: z.RefinementCtx): void {
-  const expectSum = (path: string, code: string, difference: number): void => {
-    if (difference !== 0) addIssue(context, path, code, { difference });
-  };
   const { foreign } = cost;
-  const assigned = sum(cost.shares.map(({ value }) => value));
-
-  expectSum('payers', 'payersSum', cost.amountMinor - sum(cost.payers.map((p) => p.paidMinor)));
+  const paid = sum(cost.payers.map(({ paidMinor }) => paidMinor));
+  expectNoDifference(context, 'payers', 'payersSum', cost.amountMinor - paid);
+  checkWeights(cost, context);
   if (cost.splitMode === 'exact') {
-    expectSum('shares', 'exactSum', (foreign?.exactShares ? foreign : cost).amountMinor - assigned);
+    const total = (foreign?.exactShares ? foreign : cost).amountMinor;
+    expectNoDifference(context, 'shares', 'exactSum', total - sumOfValues(cost.shares));
   }
-  if (cost.splitMode === 'percent')
-    expectSum('shares', 'percentSum', WHOLE_IN_BASIS_POINTS - assigned);
-  if (cost.splitMode === 'shares' && assigned === 0) addIssue(context, 'shares', 'noShares');
   if (foreign?.currency === cost.currency) addIssue(context, 'foreign.currency', 'sameCurrency');
   if (foreign?.rate) {
     const converted = convertMinor(
@@ -67,7 +62,7 @@ export function checkCostAddsUp(cost: Cost, context: z.RefinementCtx): void {
       foreign.rate,
       cost.currency,
     );
-    expectSum('amountMinor', 'rateMismatch', converted - cost.amountMinor);
+    expectNoDifference(context, 'amountMinor', 'rateMismatch', converted - cost.amountMinor);
   }
 }
 

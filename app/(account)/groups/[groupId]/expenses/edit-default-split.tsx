@@ -1,0 +1,1 @@
+export { DefaultSplitForm as default } from '@/components/expense-editor/DefaultSplitForm';

@@ -1,0 +1,1 @@
+export { RepeatingScreen as default } from '@/components/expense-editor/RepeatingScreen';

@@ -1,0 +1,85 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { FormText } from '@/components/form/FormText';
+import { Icon } from '@/components/ui/Icon';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACE, TOUCH_SIZE } from '@/constants/layout';
+
+import { ForeignFields } from './ForeignFields';
+import { SeveralPayers } from './PayerFields';
+import type { DraftForm } from './useDraftForm';
+
+interface Props {
+  editor: DraftForm;
+  children?: ReactNode;
+}
+
+/** Open from the start when any of it is in use, and whenever it holds an error. */
+export function MoreOptions({ editor, children }: Props): ReactNode {
+  const { t } = useTranslation('expenseEditor');
+  const { form, draft, reading, errors, change } = editor;
+  const { several } = draft.payers;
+  const isRefund = draft.kind === 'refund';
+  const [open, setOpen] = useState(
+    Boolean(isRefund || several || reading.conversion || draft.note),
+  );
+  const holdsError =
+    errors.note || errors.rate || errors.charged || errors.repeat || (several && errors.payers);
+  if (holdsError && !open) setOpen(true);
+
+  function toggle(): void {
+    Keyboard.dismiss();
+    setOpen(!open);
+  }
+
+  return (
+    <>
+      <Touchable
+        label={t('more.label')}
+        aria-expanded={open}
+        onPress={toggle}
+        style={styles.toggle}
+      >
+        <Text variant="label" color="primary">
+          {t('more.label')}
+        </Text>
+        <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} color="primary" />
+        {!open && (
+          <Text variant="caption" color="muted" numberOfLines={1} style={styles.contents}>
+            {t('more.contents')}
+          </Text>
+        )}
+      </Touchable>
+      {open && (
+        <>
+          <ForeignFields editor={editor} />
+          <SeveralPayers editor={editor} />
+          <SwitchRow
+            icon="arrow-undo-outline"
+            label={t('refund')}
+            hint={t('refundHint')}
+            value={isRefund}
+            onChange={(on) => change({ kind: on ? 'refund' : 'expense' })}
+          />
+          {children}
+          <FormText control={form.control} name="note" label={t('note')} multiline />
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: {
+    minHeight: TOUCH_SIZE,
+    marginVertical: -SPACE.small,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.tight,
+  },
+  contents: { flex: 1, textAlign: 'right' },
+});

@@ -1,0 +1,79 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { Column, Row } from '@/components/ui/Stack';
+import { TextField } from '@/components/ui/TextField';
+import { CATEGORY_ICONS } from '@/constants/icons';
+import { useRecords } from '@/hooks/useRecords';
+import { type KnownTitle, knownTitles, matchTitles } from '@/lib/expense-draft/earlier-expenses';
+import type { Category } from '@/shared/records/kinds/expenses';
+
+import type { DraftForm } from './useDraftForm';
+
+interface Props {
+  editor: DraftForm;
+  /** Hears the category that the typed title had before, or that it is a new title. */
+  onRecognise(category: Category | undefined): void;
+  onPick(suggestion: KnownTitle): void;
+}
+
+export function TitleField({ editor: { form }, onRecognise, onPick }: Props): ReactNode {
+  const { t } = useTranslation('expenseEditor');
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control: form.control, name: 'title' });
+  const { records } = useRecords('expenses');
+  const known = useMemo(() => knownTitles(records), [records]);
+  const [suggestions, setSuggestions] = useState<KnownTitle[]>([]);
+  const [startsEmpty] = useState(value === '');
+
+  function type(title: string): void {
+    const matches = matchTitles(known, title);
+    onChange(title);
+    onRecognise(matches.same?.category);
+    setSuggestions(matches.suggestions);
+  }
+
+  function pick(suggestion: KnownTitle): void {
+    onPick(suggestion);
+    setSuggestions([]);
+    form.setFocus('amount');
+  }
+
+  return (
+    <Column gap="small">
+      <TextField
+        ref={ref}
+        label={t('title')}
+        placeholder={t('titleExample')}
+        value={value}
+        error={fieldState.error?.message}
+        autoFocus={startsEmpty}
+        autoComplete="off"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onChangeText={type}
+        onBlur={onBlur}
+        onSubmitEditing={() => form.setFocus('amount')}
+      />
+      {suggestions.length > 0 && (
+        <ScrollView horizontal keyboardShouldPersistTaps="handled">
+          <Row gap="small" role="group" aria-label={t('earlierTitles')}>
+            {suggestions.map((suggestion) => (
+              <Chip
+                key={suggestion.folded}
+                label={suggestion.title}
+                icon={CATEGORY_ICONS[suggestion.category]}
+                onPress={() => pick(suggestion)}
+              />
+            ))}
+          </Row>
+        </ScrollView>
+      )}
+    </Column>
+  );
+}
