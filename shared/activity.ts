@@ -20,3 +20,29 @@ export type ActivityEntry =
   | Entry<'expenses', MoneyAction, Expense>
   | Entry<'repayments', MoneyAction, Repayment>
   | Entry<'members', 'claimed' | 'released', never>;
+
+export const ACTIVITY_PAGE_SIZE = 40;
+
+/** An unbroken stretch of history, newest first. */
+export interface ActivityPage {
+  items: ActivityEntry[];
+  /** Whether there are older entries. The last item's revision is the next `before`. */
+  more: boolean;
+}
+
+/** Adds a fetched page to what is held, and never leaves a gap. The newest page has no `before`. */
+export function joinPages(
+  held: ActivityPage | null,
+  page: ActivityPage,
+  before?: number,
+): ActivityPage {
+  if (!held) return page;
+  if (before !== undefined) {
+    const follows = held.items.at(-1)?.revision === before;
+    return follows ? { items: [...held.items, ...page.items], more: page.more } : held;
+  }
+  const newestHeld = held.items[0]?.revision ?? 0;
+  const fresh = page.items.filter(({ revision }) => revision > newestHeld);
+  const overlaps = fresh.length < page.items.length;
+  return overlaps ? { items: [...fresh, ...held.items], more: held.more } : page;
+}

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { day, id } from '../../fields';
-import { effectOn } from '../../money/balances';
+import { type Balance, effectOn, type Transfer } from '../../money/balances';
 import { amountMinor, currencyCode } from '../../money/fields';
 import type { KindRules, Stored } from '../rules';
 import { checkCurrency } from './expenses';
@@ -12,13 +12,19 @@ export const repaymentSchema = z
 
 export type Repayment = Stored<typeof repaymentSchema>;
 
+/** Someone who has left can still be settled with: toward zero, and not past it. */
+export function movesTowardZero(transfer: Transfer, { memberId, balanceMinor }: Balance): boolean {
+  return (
+    effectOn(memberId, transfer) * balanceMinor < 0 &&
+    transfer.amountMinor <= Math.abs(balanceMinor)
+  );
+}
+
 export const repayments: KindRules<typeof repaymentSchema> = {
   event: 'repayment',
   schema: repaymentSchema,
   memberIds: ({ fromId, toId }) => [fromId, toId],
   check: checkCurrency,
-  // Someone who has left can still be settled with: toward zero, and not past it.
   admitsRemoved: (repayment, { id: memberId, balanceMinor }) =>
-    effectOn(memberId, repayment) * balanceMinor < 0 &&
-    repayment.amountMinor <= Math.abs(balanceMinor),
+    movesTowardZero(repayment, { memberId, balanceMinor }),
 };

@@ -1,1 +1,1 @@
-export { default } from '@/app/+not-found';
+export { ExpensesScreen as default } from '@/components/ledger/ExpensesScreen';

@@ -1,0 +1,92 @@
+import { shareBasis } from '@/components/ledger/share-basis';
+import type { LedgerWords } from '@/components/ledger/useLedgerWords';
+import { dateOf, formatDate } from '@/lib/format/dates';
+import { i18n } from '@/lib/i18n';
+import type { en } from '@/locales/en';
+import { isRepayment, type MoneyRecord } from '@/shared/money/timeline';
+import type { Expense } from '@/shared/records/kinds/expenses';
+
+type Wording = Pick<LedgerWords, 'money' | 'foreign' | 'whose'> & {
+  nameOf(memberId: string): string;
+};
+
+/** What a record says about one thing. Without a value, it says nothing about it. */
+interface Fact {
+  label: string;
+  value: string | undefined;
+}
+
+type FieldName = keyof typeof en.ledger.fields;
+
+const t = i18n.getFixedT(null, 'ledger');
+
+const LONGEST_VALUE = 240;
+
+function shortened(value: string | undefined): string | undefined {
+  if (!value || value.length <= LONGEST_VALUE) return value;
+  return t('changes.shortened', { text: [...value].slice(0, LONGEST_VALUE).join('') });
+}
+
+function fieldsOf(record: MoneyRecord, words: Wording): [key: string, Fact][] {
+  const field = (name: FieldName, value: string | undefined): [string, Fact] => [
+    name,
+    { label: t(`fields.${name}`), value },
+  ];
+  const common = [
+    field('amount', words.money(record.amountMinor)),
+    field('date', formatDate(dateOf(record.date), 'dayWithYear')),
+  ];
+  if (isRepayment(record)) {
+    return [
+      ...common,
+      field('payer', words.nameOf(record.fromId)),
+      field('receiver', words.nameOf(record.toId)),
+    ];
+  }
+  const payers = record.payers.map(({ memberId, paidMinor }) =>
+    withDetail(
+      words.nameOf(memberId),
+      record.payers.length > 1 ? words.money(paidMinor) : undefined,
+    ),
+  );
+  return [
+    field('title', t('changes.quoted', { text: record.title })),
+    field('kind', t(`kinds.${record.kind}`)),
+    ...common,
+    field('foreign', record.foreign ? words.foreign(record.foreign) : undefined),
+    field('category', i18n.t(`categories.${record.category}`)),
+    field('payer', payers.join(', ')),
+    field('note', record.note ? t('changes.quoted', { text: record.note }) : undefined),
+    field('split', t(`changes.splitModes.${record.splitMode}`)),
+    ...sharesOf(record, words),
+  ];
+}
+
+function withDetail(value: string, detail: string | undefined): string {
+  return detail ? t('changes.withDetail', { value, detail }) : value;
+}
+
+function sharesOf(expense: Expense, words: Wording): [key: string, Fact][] {
+  return expense.shares.map((share) => [
+    share.memberId,
+    {
+      label: t(`changes.share.${words.whose(share.memberId)}`, {
+        name: words.nameOf(share.memberId),
+      }),
+      value: withDetail(words.money(share.owedMinor), shareBasis(expense, share)),
+    },
+  ]);
+}
+
+/** One sentence for each thing that an edit changed, from what to what. */
+export function describeChanges(before: MoneyRecord, after: MoneyRecord, words: Wording): string[] {
+  const was = new Map(fieldsOf(before, words));
+  const is = new Map(fieldsOf(after, words));
+  return [...new Map([...was, ...is])].flatMap(([key, { label }]) => {
+    const from = was.get(key)?.value;
+    const to = is.get(key)?.value;
+    if (from === to) return [];
+    const change = from && to ? 'changed' : to ? 'added' : 'removed';
+    return t(`changes.${change}`, { label, from: shortened(from), to: shortened(to) });
+  });
+}

@@ -1,0 +1,65 @@
+import { type ComponentProps, type ReactElement, type ReactNode, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { List } from '@/components/ui/List';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/constants/layout';
+import { formatMonth } from '@/lib/format/dates';
+import { monthOf } from '@/shared/money/timeline';
+
+interface Dated {
+  id: string;
+  date: string;
+}
+
+interface MonthHeading {
+  id: string;
+  month: string;
+}
+
+function underMonths<Entry extends Dated>(entries: readonly Entry[]): (Entry | MonthHeading)[] {
+  const rows: (Entry | MonthHeading)[] = [];
+  let month: string | undefined;
+  for (const entry of entries) {
+    if (!month || !entry.date.startsWith(month)) {
+      month = monthOf(entry);
+      rows.push({ id: month, month });
+    }
+    rows.push(entry);
+  }
+  return rows;
+}
+
+interface Props<Entry> extends Pick<ComponentProps<typeof List>, 'load' | 'empty' | 'header'> {
+  /** Already in order of date. */
+  entries: readonly Entry[];
+  renderEntry(entry: Entry): ReactElement;
+}
+
+export function MonthList<Entry extends Dated>({
+  entries,
+  renderEntry,
+  ...list
+}: Props<Entry>): ReactNode {
+  const rows = useMemo(() => underMonths(entries), [entries]);
+  return (
+    <List
+      {...list}
+      items={rows}
+      typeOf={(row) => ('month' in row ? 'month' : 'entry')}
+      renderItem={(row) =>
+        'month' in row ? (
+          <Text role="heading" variant="label" color="muted" style={styles.month}>
+            {formatMonth(row.month)}
+          </Text>
+        ) : (
+          renderEntry(row)
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  month: { paddingTop: SPACE.tight },
+});

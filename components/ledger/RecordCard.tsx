@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PendingBadge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { IconDisc } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/constants/layout';
+import { type OpenGroup, useGroup } from '@/context/GroupContext';
+import type { ShownMoney } from '@/hooks/useLedger';
+import { dateOf, formatDate } from '@/lib/format/dates';
+import { isRepayment, type MoneyRecord } from '@/shared/money/timeline';
+
+import { CategoryDisc } from './CategoryDisc';
+import { useLedgerWords } from './useLedgerWords';
+
+export function openRecord(record: MoneyRecord, href: OpenGroup['href']): void {
+  const { id } = record;
+  router.navigate(
+    isRepayment(record) ? href('expenses/edit-repayment', { id }) : href(`expenses/${id}`),
+  );
+}
+
+interface Props {
+  record: ShownMoney;
+  subtitle: string;
+  /** The figures at the end of the row. */
+  children: ReactNode;
+}
+
+const DISC_SIZE = 34;
+
+/** An expense or a repayment in a list, which opens when tapped. */
+export function RecordCard({ record, subtitle, children }: Props): ReactNode {
+  const { href } = useGroup();
+  const words = useLedgerWords();
+  return (
+    <Card onPress={() => openRecord(record, href)} style={styles.card}>
+      <Column gap="hair" style={styles.day}>
+        {isRepayment(record) ? (
+          <IconDisc name="swap-horizontal" size={DISC_SIZE} />
+        ) : (
+          <CategoryDisc category={record.category} size={DISC_SIZE} />
+        )}
+        <Text variant="caption" color="muted">
+          {formatDate(dateOf(record.date), 'shortDay')}
+        </Text>
+      </Column>
+      <Row fill wrap style={styles.body}>
+        <Column gap="hair" style={styles.words}>
+          <Text variant="strong" numberOfLines={2}>
+            {words.title(record)}
+          </Text>
+          <Text variant="meta" color="muted">
+            {subtitle}
+          </Text>
+          {record.pending && <PendingBadge />}
+        </Column>
+        <View style={styles.figures}>{children}</View>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.small,
+    paddingVertical: 10,
+    paddingStart: SPACE.small,
+    paddingEnd: SPACE.between,
+  },
+  day: { minWidth: 46, alignItems: 'center' },
+  // Where a long amount or large text would squeeze the words, the figures drop below them.
+  body: { justifyContent: 'flex-end', columnGap: SPACE.small, rowGap: SPACE.hair },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+  figures: { maxWidth: '100%', alignItems: 'flex-end' },
+});

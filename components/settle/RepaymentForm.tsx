@@ -1,0 +1,112 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormText } from '@/components/form/FormText';
+import { RecordEditor } from '@/components/form/RecordEditor';
+import { MemberPicker } from '@/components/group/MemberPicker';
+import { RecordHistory } from '@/components/history/RecordHistory';
+import { DateField } from '@/components/ui/DateField';
+import { Text } from '@/components/ui/Text';
+import { useGroup } from '@/context/GroupContext';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
+import type { Editing } from '@/hooks/useEditing';
+import { useLedger } from '@/hooks/useLedger';
+import { today } from '@/lib/format/dates';
+import { isActive } from '@/shared/members';
+import { writeAmount } from '@/shared/money/amount-text';
+
+import { type Leaver, type RepaymentDraft, repaymentDraftSchema } from './repayment-draft';
+import { RepaymentPreview } from './RepaymentPreview';
+
+/** The repayment being edited, or else the suggestion in the address, or else one from me. */
+function useFirstDraft({ initial }: Editing<'repayments'>): RepaymentDraft {
+  const { group, myId, activeMembers, memberById } = useGroup();
+  const suggested = useLocalSearchParams<{ fromId?: string; toId?: string; amount?: string }>();
+  if (initial) {
+    const { fromId, toId, amountMinor, currency, date } = initial;
+    const amount = currency === group.currency ? writeAmount(amountMinor, currency) : '';
+    return { fromId, toId, amount, date };
+  }
+  const others = activeMembers.filter(({ id }) => id !== myId);
+  const onlyOther = others.length === 1 ? others[0] : undefined;
+  return {
+    fromId: memberById(suggested.fromId ?? null)?.id ?? myId,
+    toId: (memberById(suggested.toId ?? null) ?? onlyOther)?.id ?? '',
+    amount: String(suggested.amount ?? ''),
+    date: today(),
+  };
+}
+
+function useLeavers({ record }: Editing<'repayments'>): Leaver[] {
+  const { members, nameOf } = useGroup();
+  const { balanceOf } = useLedger();
+  return members
+    .filter((member) => !isActive(member) && ![record?.fromId, record?.toId].includes(member.id))
+    .map(({ id }) => ({ memberId: id, name: nameOf(id), balanceMinor: balanceOf(id) }));
+}
+
+const SIDES = ['fromId', 'toId'] as const;
+
+export function RepaymentForm({ editing }: { editing: Editing<'repayments'> }): ReactNode {
+  const { t } = useTranslation('ledger');
+  const { currency } = useGroup().group;
+  const firstDraft = useFirstDraft(editing);
+  const form = useCheckedForm(repaymentDraftSchema(currency, useLeavers(editing)), firstDraft);
+  const { control } = form;
+  const draft = { ...firstDraft, ...useWatch({ control }) };
+  return (
+    <RecordEditor
+      title={t(editing.record ? 'repayment.editTitle' : 'repayment.newTitle')}
+      editing={editing}
+      form={form}
+      onSave={editing.save}
+    >
+      {SIDES.map((side) => (
+        <Controller
+          key={side}
+          control={control}
+          name={side}
+          rules={{ deps: [...SIDES, 'amount'] }}
+          render={({ field, fieldState }) => (
+            <MemberPicker
+              label={t(`repayment.${side}`)}
+              oneLine
+              selectedIds={[field.value]}
+              onPick={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
+      ))}
+      <FormText
+        control={control}
+        name="amount"
+        label={t('fields.amount')}
+        hint={editing.record ? undefined : t('repayment.partHint')}
+        inputMode="decimal"
+        selectTextOnFocus
+        trailing={
+          <Text variant="label" color="muted">
+            {currency}
+          </Text>
+        }
+      />
+      <Controller
+        control={control}
+        name="date"
+        render={({ field, fieldState }) => (
+          <DateField
+            label={t('fields.date')}
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+      <RepaymentPreview id={editing.id} draft={draft} />
+      {editing.record && <RecordHistory record={editing.record} />}
+    </RecordEditor>
+  );
+}
