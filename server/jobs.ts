@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { sweepFilesJob } from './lib/documents/sweep-files';
+import { postRepeatingExpenses } from './lib/schedules/post-due';
 import type { Services } from './services';
 
 /** Work that repeats. Every process runs every job, so each must be safe to run twice at once. */
@@ -10,7 +11,7 @@ export interface Job {
   run(services: Services): Promise<unknown>;
 }
 
-const JOBS: Job[] = [sweepFilesJob,];
+const JOBS: Job[] = [postRepeatingExpenses, sweepFilesJob];
 
 /** Runs each job now and then at its interval. Returns how to stop them, which waits for a run. */
 export function startJobs(services: Services): () => Promise<void> {
