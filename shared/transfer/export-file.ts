@@ -1,3 +1,4 @@
+import { safeFileName } from '../files';
 import type { Group } from '../groups';
 import type { Member } from '../members';
 import { countBalances } from '../money/balances';
@@ -59,11 +60,8 @@ const FORMATS = {
 };
 export type ExportFormat = keyof typeof FORMATS;
 
-// All of ASCII but its letters and digits, which covers whatever a file system or a URI forbids.
-const UNSAFE_IN_NAME = /[^A-Za-z0-9\u00a1-\uffff]+/;
-
 export async function exportFile(format: ExportFormat, source: ExportSource): Promise<ExportFile> {
   const { mime, write } = FORMATS[format];
-  const words = source.group.name.split(UNSAFE_IN_NAME).filter(Boolean);
-  return { name: `${[...words, source.day].join('-')}.${format}`, mime, text: await write(source) };
+  const name = safeFileName(`${source.group.name} ${source.day}.${format}`);
+  return { name, mime, text: await write(source) };
 }

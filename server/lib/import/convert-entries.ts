@@ -1,5 +1,5 @@
 import { LIMITS } from '@/shared/limits';
-import { convertMinor, powerOfTen, rateFraction } from '@/shared/money/convert';
+import { convertMinor, powerOfTen, RATE_DECIMALS, rateFraction } from '@/shared/money/convert';
 import { digitsOf, isCurrency } from '@/shared/money/currencies';
 import { sum } from '@/shared/money/split';
 import type { ForeignAmount } from '@/shared/records/kinds/expenses';
@@ -19,7 +19,7 @@ export interface ConvertedEntry extends Omit<Entry, 'cost' | 'figures' | 'curren
   foreign: ForeignAmount | null;
 }
 
-const RATE_SCALE = powerOfTen(12);
+const RATE_SCALE = powerOfTen(RATE_DECIMALS);
 const FIGURE_SCALE = powerOfTen(FIGURE_DECIMALS);
 /** One minor unit, on the scale at which a figure times any rate is exact. */
 const MINOR_UNIT = RATE_SCALE * FIGURE_SCALE;

@@ -26,14 +26,14 @@ async function isRetry(
   writeId: string,
   fingerprint: string,
 ): Promise<boolean> {
-  const [applied] = await db
-    .select({ isSame: eq(appliedWrites.recordId, fingerprint) })
-    .from(appliedWrites)
-    .where(and(eq(appliedWrites.groupId, group.id), eq(appliedWrites.writeId, writeId)));
-  if (applied?.isSame) return true;
-  if (applied) throw new Refusal('write_id_reused');
-  await db.insert(appliedWrites).values({ groupId: group.id, writeId, recordId: fingerprint });
-  return false;
+  const claim = { groupId: group.id, writeId, recordId: fingerprint };
+  const claimed = await db.insert(appliedWrites).values(claim).onConflictDoNothing().returning();
+  const isSameImport = and(
+    eq(appliedWrites.groupId, group.id),
+    eq(appliedWrites.writeId, writeId),
+    eq(appliedWrites.recordId, fingerprint),
+  );
+  return claimed.length === 0 && (await db.$count(appliedWrites, isSameImport)) > 0;
 }
 
 async function seatFor(

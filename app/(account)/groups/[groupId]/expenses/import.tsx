@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { LazyScreen } from '@/components/transfer/LazyScreen';
+
+export default function ImportRoute(): ReactNode {
+  return <LazyScreen name="import" />;
+}
