@@ -50,6 +50,7 @@ function ExcludeSwitch({ member }: { member: Member }): ReactNode {
   return (
     <Column style={[styles.setting, { borderColor: colors.hairline }]}>
       <SavingSwitch
+        quiet
         label={t('exclude')}
         spokenLabel={t('excludeNamed', { name: nameOf(member.id) })}
         value={member.excludeFromRequests}
