@@ -1,1 +1,1 @@
-export { default } from '@/app/+not-found';
+export { SignInScreen as default } from '@/components/account/SignInScreen';

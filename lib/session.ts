@@ -5,6 +5,8 @@ import type { Services } from './services';
 import { Replica } from './sync/replica';
 import { Watched } from './watched';
 
+const SIGN_OUT_WAIT_MS = 3000;
+
 export interface Account extends SignIn {
   replica: Replica;
 }
@@ -16,11 +18,20 @@ export class Session {
 
   constructor(private readonly services: Services) {}
 
-  /** Opens the stored account without asking the server, so the app starts with no signal. */
+  /** Opens the stored account without waiting for the server, so the app starts with no signal. */
   async resume(): Promise<void> {
     const stored = await this.services.signInStore.load();
-    if (stored) await this.open(stored);
-    else this.account.set(null);
+    if (!stored) return this.account.set(null);
+    await this.open(stored);
+    void this.refresh();
+  }
+
+  /** Keeps the sign-in alive and picks up changes made elsewhere. With no signal, it does nothing. */
+  async refresh(): Promise<void> {
+    const account = this.account.get();
+    const reply = await account?.replica.api.post<SignIn>('/auth/refresh').catch(() => null);
+    // A change made here meanwhile is newer than the reply.
+    if (reply && this.account.get() === account) await this.updateUser(reply.user);
   }
 
   async signIn(signIn: SignIn): Promise<void> {
@@ -36,6 +47,23 @@ export class Session {
     this.account.set({ ...account, user });
     if (await this.isStored(account))
       await this.services.signInStore.save({ token: account.token, user });
+  }
+
+  /** Works with no signal too. The server's side of the sign-in then lapses by itself. */
+  async signOut(): Promise<void> {
+    await this.account
+      .get()
+      ?.replica.api.call({ method: 'POST', path: '/auth/sign-out', timeoutMs: SIGN_OUT_WAIT_MS })
+      .catch(() => undefined);
+    await this.forget();
+  }
+
+  async deleteAccount(): Promise<void> {
+    const replica = this.account.get()?.replica;
+    if (!replica) return;
+    await replica.api.delete('/me');
+    await this.forget();
+    await replica.outbox.remove(replica.outbox.writes.get());
   }
 
   /** Clears the token and the cached groups. Pending writes wait for this account's next sign-in. */

@@ -4,6 +4,43 @@ CREATE TABLE "attempts" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "identities" (
+	"provider" text NOT NULL,
+	"subject" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"refresh_token" text,
+	CONSTRAINT "identities_provider_subject_pk" PRIMARY KEY("provider","subject")
+);
+--> statement-breakpoint
+CREATE TABLE "mailed_codes" (
+	"email" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"token_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "mailed_codes_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "nonces" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "purchases" (
+	"store" text NOT NULL,
+	"id" text NOT NULL,
+	"user_id" uuid,
+	"is_test" boolean DEFAULT false NOT NULL,
+	"refunded" boolean NOT NULL,
+	"stated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "purchases_store_id_pk" PRIMARY KEY("store","id")
+);
+--> statement-breakpoint
+CREATE TABLE "revocations" (
+	"refresh_token" text PRIMARY KEY NOT NULL,
+	"provider" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"token_hash" text NOT NULL,
@@ -386,6 +423,8 @@ CREATE TABLE "votes" (
 	CONSTRAINT "votes_id_group_id_pk" PRIMARY KEY("id","group_id")
 );
 --> statement-breakpoint
+ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "answers" ADD CONSTRAINT "answers_created_by_fk" FOREIGN KEY ("group_id","created_by") REFERENCES "public"."memberships"("group_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "answers" ADD CONSTRAINT "answers_request_id_fk" FOREIGN KEY ("group_id","request_id") REFERENCES "public"."document_requests"("group_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -431,6 +470,8 @@ ALTER TABLE "tasks" ADD CONSTRAINT "tasks_created_by_fk" FOREIGN KEY ("group_id"
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_assignee_id_fk" FOREIGN KEY ("group_id","assignee_id") REFERENCES "public"."memberships"("group_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "votes" ADD CONSTRAINT "votes_created_by_fk" FOREIGN KEY ("group_id","created_by") REFERENCES "public"."memberships"("group_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "votes" ADD CONSTRAINT "votes_poll_id_fk" FOREIGN KEY ("group_id","poll_id") REFERENCES "public"."polls"("group_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "purchases_user_id_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "answers_group_id_revision_index" ON "answers" USING btree ("group_id","revision");--> statement-breakpoint
 CREATE UNIQUE INDEX "document_requests_group_id_revision_index" ON "document_requests" USING btree ("group_id","revision");--> statement-breakpoint

@@ -2,6 +2,7 @@ import { smtpMailer } from './lib/accounts/mailer';
 import { createLogger } from './lib/log';
 import { readSettings, SettingsError } from './settings';
 import { startServer } from './start';
+import { configuredVendors } from './vendors';
 
 const logger = createLogger();
 
@@ -12,6 +13,7 @@ try {
       settings,
       logger,
       mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+      ...configuredVendors(settings),
       now: () => new Date(),
     },
     { webDirectory: 'dist/web' },

@@ -1,10 +1,7 @@
-import { existsSync } from 'node:fs';
-
 import { z } from 'zod';
 
 const count = z.coerce.number().int().min(0);
 const filled = z.string().min(1);
-const file = filled.refine(existsSync, 'there is no such file');
 const commaList = filled.transform((list): string[] => list.match(/[^,\s]+/g) ?? []);
 
 const settingsSchema = z.object({
@@ -23,13 +20,13 @@ const settingsSchema = z.object({
   ANDROID_CERT_FINGERPRINTS: commaList.default([]),
   APPLE_TEAM_ID: filled.optional(),
   APPLE_SIGN_IN_KEY_ID: filled.optional(),
-  APPLE_SIGN_IN_KEY_FILE: file.optional(),
+  APPLE_SIGN_IN_KEY_FILE: filled.optional(),
   GOOGLE_IOS_CLIENT_ID: filled.optional(),
   GOOGLE_ANDROID_CLIENT_ID: filled.optional(),
   GOOGLE_WEB_CLIENT_ID: filled.optional(),
-  APP_STORE_APP_ID: count.optional(),
-  APP_STORE_ROOT_CERT_FILE: file.optional(),
-  PLAY_SERVICE_ACCOUNT_FILE: file.optional(),
+  APP_STORE_APP_ID: count.min(1).optional(),
+  APP_STORE_ROOT_CERT_FILE: filled.optional(),
+  PLAY_SERVICE_ACCOUNT_FILE: filled.optional(),
 });
 
 export type Settings = z.output<typeof settingsSchema>;

@@ -1,3 +1,7 @@
+import { z } from 'zod';
+
+import { personName } from './fields';
+
 export interface User {
   id: string;
   email: string | null;
@@ -12,3 +16,7 @@ export interface SignIn {
   token: string;
   user: User;
 }
+
+export const profileSchema = z.object({ displayName: personName });
+
+export type Profile = z.output<typeof profileSchema>;

@@ -7,7 +7,8 @@ import { useAccountIfSignedIn } from '@/context/SessionContext';
 
 export default function AccountLayout(): ReactNode {
   const account = useAccountIfSignedIn();
-  if (!account) return <Redirect href="/sign-in" />;
+  // Sign-in also asks a new user their name.
+  if (!account?.user.displayName) return <Redirect href="/sign-in" />;
   return (
     <AccountScope account={account}>
       <Stack screenOptions={stackOptions} />

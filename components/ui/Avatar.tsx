@@ -1,7 +1,10 @@
-import type { ReactNode } from 'react';
+import { Image } from 'expo-image';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '@/constants/layout';
+import { useServices } from '@/context/ServicesContext';
+import { useAccountIfSignedIn } from '@/context/SessionContext';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Text } from './Text';
@@ -24,8 +27,27 @@ function initialsOf(name: string): string {
     .toUpperCase();
 }
 
+/**
+ * Covers the initials once it has loaded. It is kept off the disk, where it would outlast a
+ * sign-out, and memoised, since in a browser each render fetches it again.
+ */
+const Photo = memo(function Photo({ path }: { path: string }): ReactNode {
+  const uri = useServices().serverUrl + path;
+  const account = useAccountIfSignedIn();
+  if (!account) return null;
+  return (
+    <Image
+      alt=""
+      source={{ uri, headers: { Authorization: `Bearer ${account.token}` } }}
+      recyclingKey={path}
+      cachePolicy="memory"
+      style={StyleSheet.absoluteFill}
+    />
+  );
+});
+
 /** Always shown beside the name, so screen readers skip it. */
-export function Avatar({ name, colorIndex = 0, muted, size = 40 }: Props): ReactNode {
+export function Avatar({ name, colorIndex = 0, avatarUrl, muted, size = 40 }: Props): ReactNode {
   const { colors, seriesColor } = useTheme();
   const backgroundColor = muted ? colors.muted : seriesColor(colorIndex);
   return (
@@ -38,6 +60,7 @@ export function Avatar({ name, colorIndex = 0, muted, size = 40 }: Props): React
       >
         {initialsOf(name)}
       </Text>
+      {avatarUrl && !muted ? <Photo path={avatarUrl} /> : null}
     </View>
   );
 }

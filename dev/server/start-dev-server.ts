@@ -6,9 +6,11 @@ import { createLogger } from '@/server/lib/log';
 import type { Providers } from '@/server/services';
 import { type Environment, readSettings } from '@/server/settings';
 import { type RunningServer, startServer } from '@/server/start';
+import { configuredVendors, type VendorUrls } from '@/server/vendors';
 
 import { DEV_DATABASE_URL } from './database';
 import { devRoutes } from './dev-routes';
+import { localStore } from './local-store';
 
 const DEFAULTS = {
   DATABASE_URL: DEV_DATABASE_URL,
@@ -24,6 +26,7 @@ const DEFAULTS = {
 export interface DevServerOptions extends Partial<Omit<Providers, 'settings'>> {
   environment: Environment;
   webDirectory?: string;
+  vendorUrls?: VendorUrls;
   onMail?(mail: Mail): void;
 }
 
@@ -31,6 +34,7 @@ export interface DevServerOptions extends Partial<Omit<Providers, 'settings'>> {
 export function startDevServer({
   environment,
   webDirectory,
+  vendorUrls,
   onMail,
   ...providers
 }: DevServerOptions): Promise<RunningServer> {
@@ -42,8 +46,17 @@ export function startDevServer({
       onMail?.(mail);
     },
   };
+  const { identityProviders, stores } = configuredVendors(settings, vendorUrls);
   return startServer(
-    { settings, mailer, logger: createLogger(), now: () => new Date(), ...providers },
+    {
+      settings,
+      mailer,
+      identityProviders,
+      stores: [...stores, localStore],
+      logger: createLogger(),
+      now: () => new Date(),
+      ...providers,
+    },
     {
       webDirectory,
       front: (services) =>

@@ -1,5 +1,3 @@
-import { createTransport } from 'nodemailer';
-
 export interface Mail {
   to: string;
   subject: string;
@@ -10,11 +8,14 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
+// Shorter than the app's own wait, so that it hears why no mail is coming.
+const TIMEOUTS = { connectionTimeout: 5000, greetingTimeout: 8000, socketTimeout: 10_000 };
+
 export function smtpMailer(url: string, from: string): Mailer {
-  const transport = createTransport(url, { from });
   return {
     async send(mail) {
-      await transport.sendMail(mail);
+      const { createTransport } = await import('nodemailer');
+      await createTransport({ url, ...TIMEOUTS }, { from }).sendMail(mail);
     },
   };
 }

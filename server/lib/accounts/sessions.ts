@@ -1,6 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import { sessions } from '@/server/db/schema/accounts';
 import { statement } from '@/server/db/statement';
@@ -35,6 +35,22 @@ export async function openSession({ db, now }: Services, userId: string): Promis
     expiresAt: instantAfter(now(), SESSION_LIFE_MS),
   });
   return token;
+}
+
+/** The token stays the same: if it changed, a lost reply would sign the phone out. */
+export async function extendSession({ db, now }: Services, { sessionId }: Caller): Promise<void> {
+  await db
+    .update(sessions)
+    .set({ expiresAt: instantAfter(now(), SESSION_LIFE_MS) })
+    .where(eq(sessions.id, sessionId));
+}
+
+export async function endSession(
+  { db, bus }: Services,
+  { userId, sessionId }: Caller,
+): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.id, sessionId));
+  bus.publish({ type: 'signedOut', userId, sessionId });
 }
 
 export const callerColumns = sql`${sessions.userId} as "userId", ${sessions.id} as "sessionId"`;

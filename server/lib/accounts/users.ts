@@ -11,7 +11,11 @@ function present([user]: User[]): User {
   return user;
 }
 
-export async function findOrCreateUser({ db, now }: Services, email: string): Promise<User> {
+/** With no address, the user is always a new one. */
+export async function findOrCreateUser(
+  { db, now }: Pick<Services, 'db' | 'now'>,
+  email: string | null,
+): Promise<User> {
   return present(
     await db
       .insert(users)
