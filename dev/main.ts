@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 
 import { SettingsError } from '@/server/settings';
 
+import { seedDemo } from './demo/seed';
 import { DEV_DATABASE_URL, ensureDatabase, NoDatabase } from './server/database';
 import { startDevServer } from './server/start-dev-server';
 
@@ -37,6 +38,7 @@ async function main(): Promise<void> {
     onMail: ({ to, subject, text }) => console.log(`\nMail to ${to}: ${subject}\n${text}\n`),
   });
   const serverUrl = `http://${HOST ?? '127.0.0.1'}:${port}`;
+  await seedDemo(serverUrl);
   console.log(`\nThe API is at ${serverUrl}. Mail is printed here.`);
   if (process.argv.includes('--server-only')) return;
   console.log(`Open Tallyfolk at ${appUrl}. The first load takes a minute.\n`);
