@@ -1,5 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { clearExpired } from './lib/accounts/clear-expired';
+import { retryRevocations } from './lib/accounts/revocations';
+import { collectRefunds } from './lib/billing/purchases';
 import { sweepFilesJob } from './lib/documents/sweep-files';
 import { postRepeatingExpenses } from './lib/schedules/post-due';
 import type { Services } from './services';
@@ -11,7 +14,13 @@ export interface Job {
   run(services: Services): Promise<unknown>;
 }
 
-const JOBS: Job[] = [postRepeatingExpenses, sweepFilesJob];
+const JOBS: Job[] = [
+  postRepeatingExpenses,
+  sweepFilesJob,
+  clearExpired,
+  retryRevocations,
+  collectRefunds,
+];
 
 /** Runs each job now and then at its interval. Returns how to stop them, which waits for a run. */
 export function startJobs(services: Services): () => Promise<void> {
