@@ -70,7 +70,7 @@ CREATE TABLE "answers" (
 	"updated_by" uuid NOT NULL,
 	"deleted" boolean NOT NULL,
 	"request_id" uuid NOT NULL,
-	"document_id" uuid NOT NULL,
+	"document_id" uuid,
 	CONSTRAINT "answers_id_group_id_pk" PRIMARY KEY("id","group_id")
 );
 --> statement-breakpoint

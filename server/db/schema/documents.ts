@@ -41,7 +41,7 @@ export const askedMembers = pgTable(
 
 export const answers = pgTable(
   'answers',
-  { ...envelope, requestId: uuid().notNull(), documentId: uuid().notNull() },
+  { ...envelope, requestId: uuid().notNull(), documentId: uuid() },
   (table) => [
     ...recordKeys(table),
     sameGroup(table, table.requestId, documentRequests),

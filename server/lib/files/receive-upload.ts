@@ -44,6 +44,8 @@ async function streamTo(
   folder: string,
   { request, response, limitBytes }: Incoming,
 ): Promise<Upload> {
+  // multer would wait for ever on a request that is already broken off.
+  if (request.readableAborted) throw new Refusal('upload_unreadable');
   const readForm = multer({
     dest: folder,
     limits: {

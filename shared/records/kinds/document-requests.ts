@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { allDistinct, id, title } from '../../fields';
 import { LIMITS } from '../../limits';
+import { isActive, isGuest, type Member } from '../../members';
 import type { KindRules, Stored } from '../rules';
 
 export const documentRequestSchema = z.object({
@@ -16,3 +17,10 @@ export const documentRequests: KindRules<typeof documentRequestSchema> = {
   schema: documentRequestSchema,
   memberIds: ({ askedIds }) => askedIds,
 };
+
+/** Who starts ticked on a new request: everyone else who can answer and is not excluded. */
+export function askedByDefault(members: readonly Member[], senderId: string): string[] {
+  return members
+    .filter((member) => isActive(member) && !isGuest(member) && !member.excludeFromRequests)
+    .flatMap((member) => (member.id === senderId ? [] : member.id));
+}

@@ -1,1 +1,1 @@
-export { default } from '@/app/+not-found';
+export { DocumentsScreen as default } from '@/components/documents/DocumentsScreen';
