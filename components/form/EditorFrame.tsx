@@ -1,14 +1,15 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, type Ref, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from '@/components/ui/keyboard';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, type ButtonAction } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
+import { KeyboardAwareScrollView, KeyboardStickyView } from '@/components/ui/keyboard';
 import { Page } from '@/components/ui/Screen';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -29,6 +30,8 @@ export interface EditorFrameProps {
   error?: string;
   /** An icon button opposite Close. */
   action?: ReactNode;
+  /** For a form that brings a part of itself into view. */
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
@@ -65,6 +68,7 @@ export function EditorFrame({
   save,
   error,
   action,
+  scrollRef,
   children,
 }: EditorFrameProps): ReactNode {
   const { t } = useTranslation();
@@ -89,6 +93,7 @@ export function EditorFrame({
         <View style={styles.action}>{action}</View>
       </Row>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         bottomOffset={SAVE_BAR_HEIGHT + SPACE.section * 2}
         contentContainerStyle={styles.fields}

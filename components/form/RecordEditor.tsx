@@ -37,7 +37,10 @@ export function EditorRoute<K extends Kind>({
   );
 }
 
-interface Props<K extends Kind, Draft extends FieldValues, Output> {
+interface Props<K extends Kind, Draft extends FieldValues, Output> extends Pick<
+  EditorFrameProps,
+  'error' | 'scrollRef'
+> {
   title: string;
   editing: Editing<K>;
   form: CheckedForm<Draft, Output>;
@@ -54,6 +57,8 @@ export function RecordEditor<K extends Kind, Draft extends FieldValues, Output>(
   form,
   onSave,
   onDelete,
+  error,
+  scrollRef,
   children,
 }: Props<K, Draft, Output>): ReactNode {
   const { t } = useTranslation();
@@ -80,7 +85,8 @@ export function RecordEditor<K extends Kind, Draft extends FieldValues, Output>(
       exit={exit}
       isDirty={isDirty}
       save={{ onPress: save.run }}
-      error={Object.keys(errors).length > 0 ? t('editor.checkFields') : undefined}
+      error={error ?? (Object.keys(errors).length > 0 ? t('editor.checkFields') : undefined)}
+      scrollRef={scrollRef}
       action={
         editing.record &&
         onDelete !== null && (

@@ -8,10 +8,10 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
-import { KeyboardProvider } from '@/components/ui/keyboard';
 import { PaperProvider } from 'react-native-paper';
 
 import { ConfirmHost } from '@/components/ui/ConfirmHost';
+import { KeyboardProvider } from '@/components/ui/keyboard';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { PALETTES } from '@/constants/colors';
 import { SessionProvider } from '@/context/SessionContext';

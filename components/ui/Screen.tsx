@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from './keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN, SPACE, TOUCH_SIZE } from '@/constants/layout';
@@ -10,6 +9,7 @@ import { goBack } from '@/lib/navigation';
 
 import type { ButtonAction } from './Button';
 import { IconButton } from './IconButton';
+import { KeyboardAwareScrollView } from './keyboard';
 import { Column, Row } from './Stack';
 import { SyncBanner } from './SyncBanner';
 import { Text } from './Text';

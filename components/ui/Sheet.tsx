@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from './keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN, RADIUS, SPACE } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 
 import { IconButton } from './IconButton';
+import { KeyboardAvoidingView } from './keyboard';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';

@@ -1,13 +1,16 @@
-import { type ComponentType, Fragment, type PropsWithChildren } from 'react';
+import { type ComponentType, Fragment, type PropsWithChildren, type RefAttributes } from 'react';
 import { Platform, ScrollView, View, type ViewProps } from 'react-native';
 import type {
   KeyboardAwareScrollViewProps,
+  KeyboardAwareScrollViewRef,
   KeyboardStickyViewProps,
 } from 'react-native-keyboard-controller';
 
 interface KeyboardParts {
   KeyboardProvider: ComponentType<PropsWithChildren>;
-  KeyboardAwareScrollView: ComponentType<KeyboardAwareScrollViewProps>;
+  KeyboardAwareScrollView: ComponentType<
+    KeyboardAwareScrollViewProps & RefAttributes<KeyboardAwareScrollViewRef>
+  >;
   KeyboardStickyView: ComponentType<KeyboardStickyViewProps>;
   KeyboardAvoidingView: ComponentType<ViewProps & { behavior?: 'padding' }>;
 }
