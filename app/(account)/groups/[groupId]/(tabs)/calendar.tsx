@@ -1,1 +1,1 @@
-export { default } from '@/app/+not-found';
+export { CalendarScreen as default } from '@/components/calendar/CalendarScreen';

@@ -1,1 +1,1 @@
-export { default } from '@/app/+not-found';
+export { PollsScreen as default } from '@/components/polls/PollsScreen';

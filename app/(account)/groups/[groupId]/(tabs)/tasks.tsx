@@ -1,1 +1,1 @@
-export { default } from '@/app/+not-found';
+export { TasksScreen as default } from '@/components/tasks/TasksScreen';

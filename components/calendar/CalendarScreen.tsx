@@ -1,0 +1,94 @@
+import { router } from 'expo-router';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ToolScreen } from '@/components/group/GroupScreen';
+import { Segmented } from '@/components/ui/Choice';
+import { List } from '@/components/ui/List';
+import { Section } from '@/components/ui/Section';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useGroup } from '@/context/GroupContext';
+import { useClock } from '@/hooks/useClock';
+import { agendaRows, dayRows } from '@/lib/calendar/schedule';
+import { dayOf, formatDay } from '@/lib/format/dates';
+
+import { EventCard } from './EventCard';
+import { MonthGrid } from './MonthGrid';
+import { useSchedule } from './useSchedule';
+
+const VIEWS = ['month', 'agenda'] as const;
+type CalendarView = (typeof VIEWS)[number];
+
+const AGENDA_PAGE = 60;
+
+export function CalendarScreen(): ReactNode {
+  const { t } = useTranslation(['calendar', 'common']);
+  const { href } = useGroup();
+  const { schedule, load } = useSchedule();
+  const today = useClock(dayOf);
+  const [view, setView] = useState<CalendarView>('month');
+  const [picked, setPicked] = useState<string | null>(null);
+  const [rowCount, setRowCount] = useState(AGENDA_PAGE);
+  const isMonth = view === 'month';
+  const selected = (isMonth && picked) || today;
+
+  const rows = useMemo(
+    () => (isMonth ? dayRows(schedule, selected) : agendaRows(schedule, selected, rowCount)),
+    [isMonth, schedule, selected, rowCount],
+  );
+  const add = (): void => router.push(href('calendar/edit', { day: selected }));
+  const toToday = {
+    label: t('common:dates.today'),
+    spokenLabel: t('goToToday'),
+    onPress: () => setPicked(null),
+  };
+
+  return (
+    <ToolScreen tool="calendar" add={{ label: t('add'), onPress: add }}>
+      <List
+        load={load}
+        items={rows}
+        typeOf={({ event }) => (event ? 'event' : 'day')}
+        renderItem={({ day, event }) =>
+          event ? (
+            <EventCard event={event} day={day} />
+          ) : (
+            <Section title={formatDay(day)} action={selected === today ? undefined : toToday} />
+          )
+        }
+        onEndReached={() => setRowCount(rows.length + AGENDA_PAGE)}
+        header={
+          <Column>
+            <Segmented<CalendarView>
+              label={t('view')}
+              hideLabel
+              options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
+              value={view}
+              onChange={setView}
+            />
+            {isMonth && (
+              <MonthGrid
+                schedule={schedule}
+                today={today}
+                selected={selected}
+                onSelect={setPicked}
+              />
+            )}
+          </Column>
+        }
+        footer={
+          isMonth && !rows.some(({ event }) => event) ? (
+            <Text color="muted">{t('freeDay')}</Text>
+          ) : null
+        }
+        empty={{
+          icon: 'calendar-outline',
+          title: t('emptyTitle'),
+          hint: t('emptyHint'),
+          action: { label: t('emptyAction'), onPress: add },
+        }}
+      />
+    </ToolScreen>
+  );
+}

@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { MemberAvatar } from '@/components/group/MemberAvatar';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Checkbox } from '@/components/ui/Checkbox';
+import { Item } from '@/components/ui/Item';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/constants/layout';
+import { useGroup } from '@/context/GroupContext';
+import { useClock } from '@/hooks/useClock';
+import { useRecordWriter } from '@/hooks/useRecordWriter';
+import { dayOf, formatDay } from '@/lib/format/dates';
+import type { Shown } from '@/lib/sync/overlay';
+import { showToast } from '@/lib/toast';
+
+function DueBadge({ due, done }: { due: string; done: boolean }): ReactNode {
+  const { t } = useTranslation('tasks');
+  const isOverdue = useClock(dayOf) > due && !done;
+  const day = formatDay(due);
+  return (
+    <Badge
+      icon="calendar-outline"
+      label={isOverdue ? t('overdue', { day }) : day}
+      tone={isOverdue ? 'owing' : 'muted'}
+    />
+  );
+}
+
+export function TaskCard({ task }: { task: Shown<'tasks'> }): ReactNode {
+  const { t } = useTranslation(['tasks', 'common']);
+  const { href, nameOrYou } = useGroup();
+  const writer = useRecordWriter('tasks');
+  const { id, title, assigneeId, due } = task;
+
+  // The card leaves the list that it was in, so a slip of the thumb needs a way back.
+  async function setDone(done: boolean): Promise<void> {
+    if (!(await writer.patch(id, { done }))) return;
+    const undo = (): void => void writer.patch(id, { done: !done });
+    showToast(t(done ? 'finished' : 'reopened', { title }), {
+      action: { label: t('common:actions.undo'), onPress: undo },
+    });
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Checkbox label={title} checked={task.done} onChange={setDone} />
+      <Column fill>
+        <Item
+          title={title}
+          muted={task.done}
+          pending={task.pending}
+          onPress={() => router.push(href('tasks/edit', { id }))}
+        >
+          {(assigneeId ?? due) && (
+            <Row wrap gap="small" style={styles.details}>
+              {assigneeId && (
+                <Row gap="tight" style={styles.shrink}>
+                  <MemberAvatar memberId={assigneeId} size={20} />
+                  <Text variant="meta" color="muted" numberOfLines={1} style={styles.shrink}>
+                    {nameOrYou(assigneeId)}
+                  </Text>
+                </Row>
+              )}
+              {due && <DueBadge due={due} done={task.done} />}
+            </Row>
+          )}
+        </Item>
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: 0, paddingVertical: SPACE.between },
+  details: { paddingVertical: SPACE.hair },
+  shrink: { flexShrink: 1 },
+});
