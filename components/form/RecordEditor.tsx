@@ -14,7 +14,7 @@ import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { successFeedback } from '@/lib/device/haptics';
 import type { Kind } from '@/shared/records/kinds';
 
-import { EditorFrame } from './EditorFrame';
+import { EditorFrame, type EditorFrameProps } from './EditorFrame';
 
 /** An editor route: finds what its `id` names, then mounts the form. */
 export function EditorRoute<K extends Kind>({

@@ -1,15 +1,12 @@
-import { execFile, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { setTimeout as sleep } from 'node:timers/promises';
-import { promisify } from 'node:util';
 
 import type { Environment } from '@/server/settings';
 
 export interface ServerProcess {
   url: string;
-  /** Resident memory, in megabytes. */
-  memory(): Promise<number>;
+  pid: number | undefined;
   /** Resolves with the exit code. */
   stop(): Promise<number | null>;
 }
@@ -34,25 +31,11 @@ export async function spawnServer(
   });
   return {
     url: `http://127.0.0.1:${port}`,
-    memory: async () =>
-      Number((await promisify(execFile)('ps', ['-o', 'rss=', '-p', String(child.pid)])).stdout) /
-      1024,
+    pid: child.pid,
     async stop() {
       child.kill();
       await exited;
       return child.exitCode;
     },
   };
-}
-
-/** The server's highest memory while `work` runs. */
-export async function peakMemory(server: ServerProcess, work: Promise<unknown>): Promise<number> {
-  let peak = 0;
-  let done = false;
-  const finished = work.then(() => (done = true));
-  while (!done) {
-    await Promise.race([finished, sleep(100)]);
-    peak = Math.max(peak, await server.memory());
-  }
-  return peak;
 }
