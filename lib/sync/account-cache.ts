@@ -37,6 +37,7 @@ export class AccountCache {
     private readonly api: Api,
     private readonly storage: Storage,
     accountId: string,
+    private readonly onDamaged: () => void,
   ) {
     this.prefix = `cache/${accountId}/`;
     this.groups = new Snapshot(
@@ -58,6 +59,7 @@ export class AccountCache {
         queries: this.queries,
         isClosed: () => this.closed || this.copies.get(prefix) !== copy,
         onArrival: (arrival) => this.latestArrival.set(arrival),
+        onDamaged: this.onDamaged,
       });
     this.copies.set(prefix, copy);
     return copy;
@@ -70,10 +72,17 @@ export class AccountCache {
 
   readonly pullGroups = coalesced(async () => {
     for (;;) {
+      const held = (await this.groups.get()) ?? [];
       const editsBefore = this.localEdits;
       const { items } = await this.api.get<{ items: MyGroup[] }>('/groups');
       // A list that was on its way while a group was made or changed here may not show that yet.
-      if (editsBefore === this.localEdits) return this.setGroups(() => items);
+      if (editsBefore !== this.localEdits) continue;
+      await this.setGroups(() => items);
+      // After a restore, writes confirmed since this list was read went to the copy just thrown away.
+      const wasRestored = held.some(({ id, epoch }) =>
+        items.some((group) => group.id === id && group.epoch !== epoch),
+      );
+      if (!wasRestored || this.closed) return;
     }
   });
 

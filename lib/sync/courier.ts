@@ -66,11 +66,12 @@ export class Courier {
   private async deliver(write: QueuedWrite): Promise<void> {
     try {
       await this.keep(write, await this.send(this.api, write));
-      await this.outbox.remove([write]);
+      // Once stopped, the cache stores nothing, so the write stays for the next start.
+      if (!this.stopped) await this.outbox.remove([write]);
     } catch (error) {
       const givesUp =
         isFinal(error) || (isRefusal(error, 'internal') && (await this.failsAlone(write)));
-      if (!givesUp) throw error;
+      if (!givesUp || this.stopped) throw error;
       await this.outbox.refuse(write, error);
     }
   }

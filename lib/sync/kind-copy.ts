@@ -34,6 +34,7 @@ export interface CopyScope {
   /** True once the copy is thrown away, after which a late reply must store nothing. */
   isClosed(): boolean;
   onArrival(arrival: Arrival): void;
+  onDamaged(): void;
 }
 
 /** The server was restored from a backup since this copy was begun. */
@@ -51,7 +52,10 @@ export class KindCopy {
     private readonly kind: Kind,
   ) {
     this.stored = new StoredRecords(scope.storage, scope.prefix, kind);
-    this.query = { queryKey: [scope.prefix, kind], queryFn: () => this.stored.read() };
+    this.query = {
+      queryKey: [scope.prefix, kind],
+      queryFn: () => this.stored.read(scope.onDamaged),
+    };
   }
 
   held(): Promise<HeldRecords> {
@@ -60,17 +64,16 @@ export class KindCopy {
 
   /** Fetches only if the server is known to be ahead. */
   async reach(head: number): Promise<void> {
-    const cursor =
-      this.scope.queries.getQueryData<HeldRecords>(this.query.queryKey) ??
-      (await this.stored.readCursor());
+    // From the moment the copy is read into memory, another tab may move the stored cursor past it.
+    const isOpened = this.scope.queries.getQueryState(this.query.queryKey) !== undefined;
+    const cursor = await (isOpened ? this.held() : this.stored.readCursor());
     if (cursor.complete && cursor.revision >= head) return;
     await (head === 0 ? this.takePage(0, [], { revision: 0, complete: true }) : this.pull());
   }
 
   /** Takes in a write's reply. The cursor stays, since other changes may lie before it. */
   async keep(record: AnyRecord): Promise<void> {
-    await this.hold([record]);
-    if (!this.scope.isClosed()) await this.stored.add([record]);
+    if (await this.hold([record])) await this.stored.add([record]);
   }
 
   private readonly pull = coalesced(async () => {
@@ -92,18 +95,21 @@ export class KindCopy {
   });
 
   private async takePage(since: number, records: AnyRecord[], cursor: Cursor): Promise<void> {
-    await this.hold(records, cursor);
+    const held = await this.hold(records, cursor);
+    if (!held) return;
     try {
-      if (!this.scope.isClosed()) await this.stored.add(records);
-      if (!this.scope.isClosed()) await this.stored.moveCursor(since, cursor);
+      await this.stored.add(records);
+      if (!this.scope.isClosed()) await this.stored.moveCursor(since, cursor, held.records);
     } catch {
       // With no room on the device the page lives in memory, and the next launch fetches it again.
     }
   }
 
-  private async hold(records: AnyRecord[], cursor?: Cursor): Promise<void> {
+  /** Does nothing once the copy is closed: its query may by then be that of a member who came back. */
+  private async hold(records: AnyRecord[], cursor?: Cursor): Promise<HeldRecords | undefined> {
     if (!this.scope.isClosed()) await this.held();
-    this.scope.queries.setQueryData<HeldRecords>(this.query.queryKey, (held) => {
+    if (this.scope.isClosed()) return undefined;
+    return this.scope.queries.setQueryData<HeldRecords>(this.query.queryKey, (held) => {
       if (!held) return undefined;
       const moved = cursor && cursor.revision >= held.revision ? cursor : held;
       return { ...moved, records: mergeRecords(held.records, records) };

@@ -67,7 +67,7 @@ export class Outbox {
   add(make: (pending: QueuedWrite[]) => Omit<QueuedWrite, 'sequence'>): Promise<void> {
     return this.takeTurn(async () => {
       const sequence = Math.max(Date.now(), (this.writes.get().at(-1)?.sequence ?? 0) + 1);
-      await this.store({ ...make(this.pending), sequence });
+      await this.enqueue({ ...make(this.pending), sequence });
     });
   }
 
@@ -77,36 +77,49 @@ export class Outbox {
     { code, details }: NonNullable<QueuedWrite['refusal']>,
   ): Promise<void> {
     return this.takeTurn(async () => {
-      // Latest first: if the app closes halfway, no later write goes out without the refused one.
-      for (const refused of this.pending.filter((other) => sameRecord(other, write)).reverse()) {
-        await this.store({ ...refused, refusal: { code, details } });
+      const refused = this.pending
+        .filter((other) => sameRecord(other, write))
+        .map((other) => ({ ...other, refusal: { code, details } }));
+      try {
+        // Latest first: if the app closes halfway, no later write goes out without the refused one.
+        for (const other of [...refused].reverse()) await this.store(other);
+      } catch {
+        // With no room to note the refusal, the next launch sends the write and hears it again.
       }
+      this.publish([...this.writes.get(), ...refused]);
     });
   }
 
   requeue(writes: readonly QueuedWrite[]): Promise<void> {
     return this.takeTurn(async () => {
-      for (const write of writes) await this.store({ ...write, refusal: undefined });
+      for (const write of writes) await this.enqueue({ ...write, refusal: undefined });
     });
   }
 
   remove(writes: readonly QueuedWrite[]): Promise<void> {
-    const writeIds = writes.map(({ writeId }) => writeId);
+    const writeIds = new Set(writes.map(({ writeId }) => writeId));
     return this.takeTurn(async () => {
-      await this.storage.remove(writeIds.map((writeId) => this.prefix + writeId));
-      this.publish(this.writes.get().filter(({ writeId }) => !writeIds.includes(writeId)));
+      await this.storage.remove(writes.map((write) => this.keyOf(write)));
+      this.publish(this.writes.get().filter(({ writeId }) => !writeIds.has(writeId)));
     });
   }
 
+  private keyOf({ groupId, writeId }: QueuedWrite): string {
+    return `${this.prefix}${groupId}/${writeId}`;
+  }
+
+  private async enqueue(write: QueuedWrite): Promise<void> {
+    await this.store(write);
+    this.publish([...this.writes.get(), write]);
+  }
+
   private async store(write: QueuedWrite): Promise<void> {
-    const save = (): Promise<void> =>
-      this.storage.set(this.prefix + write.writeId, JSON.stringify(write));
+    const save = (): Promise<void> => this.storage.set(this.keyOf(write), JSON.stringify(write));
     try {
       await save().catch(() => this.makeRoom().then(save));
     } catch {
       throw new NotStored();
     }
-    this.publish([...this.writes.get(), write]);
   }
 
   /** Of two entries with one `writeId`, the later stands. */

@@ -27,6 +27,9 @@ export interface ReplicaServices {
 
 export type Edit = Pick<QueuedWrite, 'groupId' | 'kind' | 'id' | 'action' | 'fields' | 'file'>;
 
+// Events can be lost, as when a server dies right after a commit, or blocked along with WebSockets.
+const QUIET_CHECK_MS = 60_000;
+
 /** One account's data on this device, kept in step with the server. */
 export class Replica {
   readonly api: Api;
@@ -49,9 +52,12 @@ export class Replica {
     this.api = new Api(transport, {
       token: account.token,
       onSignedOut: () => !this.stopped && account.onSignedOut(),
-      onReachable: (reachable) => this.online.set(reachable),
+      onReachable: (reachable) => {
+        this.online.set(reachable);
+        if (!reachable) this.backoff.schedule();
+      },
     });
-    this.cache = new AccountCache(this.api, storage, account.id);
+    this.cache = new AccountCache(this.api, storage, account.id, () => void this.sync());
     this.outbox = new Outbox(storage, account.id, () => this.cache.giveWay());
     this.courier = new Courier(this.outbox, this.api, sendWrite, (write, record) =>
       this.keep(write, record),
@@ -71,7 +77,8 @@ export class Replica {
         void this.sync();
       },
     });
-    this.cleanUps.push(hub.close, stopWatching);
+    const quietCheck = setInterval(() => void this.sync(), QUIET_CHECK_MS);
+    this.cleanUps.push(hub.close, stopWatching, () => clearInterval(quietCheck));
     void this.sync();
   }
 
@@ -86,14 +93,19 @@ export class Replica {
   /** Sends what is pending and fetches what changed. It never rejects: it tries again later. */
   async sync(): Promise<void> {
     if (this.stopped) return;
-    const outcomes = await Promise.allSettled([
-      this.outbox.load().then(() => this.courier.flush()),
-      this.cache.catchUp(),
-    ]);
-    const failed = outcomes.some(({ status }) => status === 'rejected');
-    this.behind.set(failed);
-    if (failed) this.backoff.schedule();
-    else this.backoff.forgive();
+    const sending = this.outbox.load().then(
+      () => this.courier.flush(),
+      () => this.backoff.schedule(),
+    );
+    try {
+      await this.cache.catchUp();
+      this.behind.set(false);
+      this.backoff.forgive();
+    } catch {
+      this.behind.set(true);
+      this.backoff.schedule();
+    }
+    await sending;
   }
 
   /** Resolves once the edit is safe on the device, and throws `NotStored` if it is not. */
@@ -137,7 +149,8 @@ export class Replica {
     const copy = (await this.cache.findCopy(groupId))?.kinds[kind];
     await copy?.keep(record).catch(async () => {
       await this.cache.giveWay();
-      await copy.keep(record);
+      // If the outbox alone fills the device, only letting the write go makes room.
+      await copy.keep(record).catch(() => undefined);
     });
   }
 }

@@ -12,7 +12,16 @@ export interface Cursor {
   complete: boolean;
 }
 
-const NO_CURSOR: Cursor = { revision: 0, complete: false };
+/** It counts the records behind it, since a clean-up or another tab can take pieces from under it. */
+interface StoredCursor extends Cursor {
+  recordCount: number;
+}
+
+const NO_CURSOR: StoredCursor = { revision: 0, complete: false, recordCount: 0 };
+
+function countUpTo({ revision }: Cursor, records: RecordMap): number {
+  return [...records.values()].filter(({ createdRevision }) => createdRevision <= revision).length;
+}
 
 // Android cannot read back a value past about 2 MB, so kinds that hold long text get small pieces.
 const REVISIONS_PER_PIECE: Partial<Record<Kind, number>> = { notes: 25, events: 25, places: 25 };
@@ -48,23 +57,25 @@ export class StoredRecords {
     this.piecePrefix = `${groupPrefix}${kind}/pieces/`;
   }
 
-  async readCursor(): Promise<Cursor> {
-    return (await readJson<Cursor>(this.storage, this.cursorKey)) ?? NO_CURSOR;
+  async readCursor(): Promise<StoredCursor> {
+    return (
+      (await readJson<StoredCursor>(this.storage, this.cursorKey).catch(() => null)) ?? NO_CURSOR
+    );
   }
 
-  /** A copy that cannot be read is thrown away, to be downloaded again. */
-  async read(): Promise<Cursor & { records: RecordMap }> {
-    try {
-      const cursor = await this.readCursor();
-      const pieces = await readAllJson<AnyRecord[]>(this.storage, this.piecePrefix);
-      return { ...cursor, records: mergeRecords(new Map(), pieces.flat()) };
-    } catch {
-      await removeCached(this.storage, [
-        this.cursorKey,
-        ...(await this.storage.keys(this.piecePrefix)),
-      ]);
-      return { ...NO_CURSOR, records: new Map() };
-    }
+  /** A copy that cannot be read whole is thrown away, and `onDamaged` has it downloaded again. */
+  async read(onDamaged: () => void): Promise<Cursor & { records: RecordMap }> {
+    const { recordCount, ...cursor } = await this.readCursor();
+    const pieces = await readAllJson<AnyRecord[]>(this.storage, this.piecePrefix).catch(() => null);
+    const records = mergeRecords(new Map(), pieces?.flat() ?? []);
+    if (pieces && countUpTo(cursor, records) >= recordCount) return { ...cursor, records };
+
+    await removeCached(this.storage, [
+      this.cursorKey,
+      ...(await this.storage.keys(this.piecePrefix)),
+    ]);
+    onDamaged();
+    return { ...NO_CURSOR, records: new Map() };
   }
 
   async add(records: readonly AnyRecord[]): Promise<void> {
@@ -85,9 +96,10 @@ export class StoredRecords {
   }
 
   /** Call after storing the page that began at `since`. The cursor never jumps a page that is missing. */
-  moveCursor(since: number, next: Cursor): Promise<void> {
+  moveCursor(since: number, cursor: Cursor, held: RecordMap): Promise<void> {
+    const next: StoredCursor = { ...cursor, recordCount: countUpTo(cursor, held) };
     return this.storage.update(this.cursorKey, (text) => {
-      const stored = text ? (JSON.parse(text) as Cursor) : NO_CURSOR;
+      const stored = text ? (JSON.parse(text) as StoredCursor) : NO_CURSOR;
       return JSON.stringify(
         since <= stored.revision && stored.revision <= next.revision ? next : stored,
       );

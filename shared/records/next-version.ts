@@ -68,7 +68,7 @@ function touched(previous: AnyRecord, write: Write, { actorId }: Author): AnyRec
 function deleteOrRestore(write: Write, previous: AnyRecord, author: Author): AnyRecord {
   const deleted = write.action === 'delete';
   if (previous.deleted === deleted) return previous;
-  if (deleted && write.updatedAt < previous.updatedAt) throw new Refusal('newer_version');
+  if (write.updatedAt < previous.updatedAt) throw new Refusal('newer_version');
   return { ...touched(previous, write, author), deleted };
 }
 

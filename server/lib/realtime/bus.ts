@@ -27,7 +27,7 @@ export async function openBus(connectionString: string, logger: Logger): Promise
   const listeners: ((message: BusMessage) => void)[] = [];
   let client: Client | null = null;
   let waiting: string[] = [];
-  let sending = false;
+  let sending: Promise<void> | null = null;
   let closed = false;
 
   function deliver(message: BusMessage): void {
@@ -36,7 +36,6 @@ export async function openBus(connectionString: string, logger: Logger): Promise
 
   /** Whatever gathers while one NOTIFY is under way goes out together in the next. */
   async function flush(): Promise<void> {
-    sending = true;
     while (waiting.length > 0) {
       const values = [CHANNEL, waiting];
       waiting = [];
@@ -45,18 +44,20 @@ export async function openBus(connectionString: string, logger: Logger): Promise
         ?.query({ name: 'notify', text: 'select pg_notify($1, unnest($2::text[]))', values })
         .catch((error: unknown) => logger.warn({ error }, 'events not passed on'));
     }
-    sending = false;
+    sending = null;
   }
 
   function publish(message: BusMessage): void {
     deliver(message);
     waiting.push(self + JSON.stringify(message));
-    if (!sending) void flush();
+    sending ??= flush();
   }
 
   async function listen(): Promise<void> {
     const next = new Client({
       connectionString,
+      connectionTimeoutMillis: 10_000,
+      query_timeout: 10_000,
       keepAlive: true,
       keepAliveInitialDelayMillis: 10_000,
     });
@@ -65,7 +66,10 @@ export async function openBus(connectionString: string, logger: Logger): Promise
       if (!payload.startsWith(self)) deliver(JSON.parse(payload.slice(self.length)) as BusMessage);
     });
     await next.connect();
-    await next.query(`listen ${CHANNEL}`);
+    await next.query(`listen ${CHANNEL}`).catch(async (error: unknown) => {
+      await next.end();
+      throw error;
+    });
     next.once('end', listenAgain);
     client = next;
     if (closed) await next.end();
@@ -86,6 +90,7 @@ export async function openBus(connectionString: string, logger: Logger): Promise
     subscribe: (listener) => void listeners.push(listener),
     async close() {
       closed = true;
+      await sending;
       await client?.end();
     },
   };
