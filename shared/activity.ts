@@ -43,6 +43,6 @@ export function joinPages(
   }
   const newestHeld = held.items[0]?.revision ?? 0;
   const fresh = page.items.filter(({ revision }) => revision > newestHeld);
-  const overlaps = fresh.length < page.items.length;
-  return overlaps ? { items: [...fresh, ...held.items], more: held.more } : page;
+  const meets = page.items.length === 0 || fresh.length < page.items.length;
+  return meets ? { items: [...fresh, ...held.items], more: held.more } : page;
 }

@@ -13,7 +13,7 @@ import { formatInstant } from '@/lib/format/dates';
 import type { ActivityEntry, MoneyAction } from '@/shared/activity';
 import { isRepayment, type MoneyRecord } from '@/shared/money/timeline';
 
-import { describeChanges } from './describe-changes';
+import { describeChanges, type Detail } from './describe-changes';
 
 const MARKS: Record<ActivityEntry['action'], { name: IconName; tone: Tone }> = {
   created: { name: 'add', tone: 'secondary' },
@@ -26,18 +26,19 @@ const MARKS: Record<ActivityEntry['action'], { name: IconName; tone: Tone }> = {
 
 interface Props extends Pick<ActivityEntry, 'action' | 'at'> {
   headline: string;
-  details?: string[];
+  details?: Detail[];
 }
 
 export function HistoryLine({ action, at, headline, details = [] }: Props): ReactNode {
   return (
     <Row style={styles.line}>
       <IconDisc {...MARKS[action]} size={36} />
-      <Column fill gap="hair">
+      <Column fill gap="tight">
         <Text variant="label">{headline}</Text>
-        {details.map((detail, index) => (
-          <Text key={index} variant="meta">
-            {detail}
+        {details.map(({ label, text }, index) => (
+          <Text key={index} variant="meta" color="muted">
+            {label ? <Text variant="meta">{label} </Text> : null}
+            {text}
           </Text>
         ))}
         <Text variant="caption" color="muted">
@@ -65,7 +66,7 @@ export function MoneyLine({
   amongOthers?: boolean;
 }): ReactNode {
   const { t } = useTranslation('ledger');
-  const { nameOf, nameOrYou } = useGroup();
+  const { nameOrYou } = useGroup();
   const words = useLedgerWords();
   if (!after) return null;
 
@@ -87,13 +88,11 @@ export function MoneyLine({
   });
 
   const details =
-    action === 'updated' && before
-      ? describeChanges(before, after, { ...words, nameOf })
-      : [summary];
-  if (details.length === 0) details.push(t('changes.none'));
+    action === 'updated' && before ? describeChanges(before, after, words) : [{ text: summary }];
+  if (details.length === 0) details.push({ text: t('changes.none') });
   if (amongOthers && details.length > MOST_DETAILS_IN_A_LIST) {
     const leftOut = details.splice(MOST_DETAILS_IN_A_LIST - 1);
-    details.push(t('andMore', { count: leftOut.length }));
+    details.push({ text: t('andMore', { count: leftOut.length }) });
   }
 
   return <HistoryLine action={action} at={at} headline={headline} details={details} />;

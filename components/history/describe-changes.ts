@@ -6,9 +6,13 @@ import type { en } from '@/locales/en';
 import { isRepayment, type MoneyRecord } from '@/shared/money/timeline';
 import type { Expense } from '@/shared/records/kinds/expenses';
 
-type Wording = Pick<LedgerWords, 'money' | 'foreign' | 'whose'> & {
-  nameOf(memberId: string): string;
-};
+type Wording = Pick<LedgerWords, 'money' | 'foreign' | 'whose' | 'shortName'>;
+
+/** A line under a history entry, such as "Amount" and "from €10.00 to €12.00". */
+export interface Detail {
+  label?: string;
+  text: string;
+}
 
 /** What a record says about one thing. Without a value, it says nothing about it. */
 interface Fact {
@@ -39,13 +43,13 @@ function fieldsOf(record: MoneyRecord, words: Wording): [key: string, Fact][] {
   if (isRepayment(record)) {
     return [
       ...common,
-      field('payer', words.nameOf(record.fromId)),
-      field('receiver', words.nameOf(record.toId)),
+      field('payer', words.shortName(record.fromId)),
+      field('receiver', words.shortName(record.toId)),
     ];
   }
   const payers = record.payers.map(({ memberId, paidMinor }) =>
     withDetail(
-      words.nameOf(memberId),
+      words.shortName(memberId),
       record.payers.length > 1 ? words.money(paidMinor) : undefined,
     ),
   );
@@ -71,7 +75,7 @@ function sharesOf(expense: Expense, words: Wording): [key: string, Fact][] {
     share.memberId,
     {
       label: t(`changes.share.${words.whose(share.memberId)}`, {
-        name: words.nameOf(share.memberId),
+        name: words.shortName(share.memberId),
       }),
       value: withDetail(words.money(share.owedMinor), shareBasis(expense, share)),
     },
@@ -79,7 +83,7 @@ function sharesOf(expense: Expense, words: Wording): [key: string, Fact][] {
 }
 
 /** One sentence for each thing that an edit changed, from what to what. */
-export function describeChanges(before: MoneyRecord, after: MoneyRecord, words: Wording): string[] {
+export function describeChanges(before: MoneyRecord, after: MoneyRecord, words: Wording): Detail[] {
   const was = new Map(fieldsOf(before, words));
   const is = new Map(fieldsOf(after, words));
   return [...new Map([...was, ...is])].flatMap(([key, { label }]) => {
@@ -87,6 +91,6 @@ export function describeChanges(before: MoneyRecord, after: MoneyRecord, words: 
     const to = is.get(key)?.value;
     if (from === to) return [];
     const change = from && to ? 'changed' : to ? 'added' : 'removed';
-    return t(`changes.${change}`, { label, from: shortened(from), to: shortened(to) });
+    return { label, text: t(`changes.${change}`, { from: shortened(from), to: shortened(to) }) };
   });
 }

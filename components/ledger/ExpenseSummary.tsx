@@ -6,8 +6,10 @@ import { Badge, PendingBadge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useRecords } from '@/hooks/useRecords';
 import { formatDay } from '@/lib/format/dates';
 import type { Shown } from '@/lib/sync/overlay';
+import { scheduleIdOf } from '@/shared/records/kinds/schedules';
 
 import { CategoryDisc } from './CategoryDisc';
 import { MyPart } from './LedgerRow';
@@ -17,6 +19,7 @@ export function ExpenseSummary({ expense }: { expense: Shown<'expenses'> }): Rea
   const { t } = useTranslation(['ledger', 'common']);
   const words = useLedgerWords();
   const { category, foreign, deleted } = expense;
+  const isInSeries = useRecords('schedules').byId.has(scheduleIdOf(expense));
   return (
     <Card>
       <Row style={styles.top}>
@@ -41,7 +44,7 @@ export function ExpenseSummary({ expense }: { expense: Shown<'expenses'> }): Rea
             {expense.kind === 'refund' && (
               <Badge label={t('kinds.refund')} tone="secondary" icon="arrow-undo-outline" />
             )}
-            {expense.scheduleId ? <Badge label={t('detail.repeats')} icon="repeat" /> : null}
+            {isInSeries && <Badge label={t('detail.repeats')} icon="repeat" />}
             {expense.pending && <PendingBadge />}
           </Row>
         </Column>

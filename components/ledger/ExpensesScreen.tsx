@@ -54,7 +54,7 @@ export function ExpensesScreen(): ReactNode {
           hint: t('empty.hint'),
           action: { label: t('empty.action'), onPress: opens('expenses/edit') },
           children: (
-            <Button label={t('menu.import')} look="plain" onPress={opens('expenses/import')} />
+            <Button label={t('empty.import')} look="plain" onPress={opens('expenses/import')} />
           ),
         }}
       />

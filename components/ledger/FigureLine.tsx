@@ -18,5 +18,5 @@ export function FigureLine({ label, figure }: { label: string; figure: string })
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
 });

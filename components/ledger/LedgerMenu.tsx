@@ -13,7 +13,6 @@ const ENTRIES = [
   { name: 'activity', icon: 'time-outline', path: 'expenses/activity' },
   { name: 'repeating', icon: 'repeat-outline', path: 'expenses/repeating' },
   { name: 'defaultSplit', icon: 'options-outline', path: 'expenses/edit-default-split' },
-  { name: 'import', icon: 'download-outline', path: 'expenses/import' },
   { name: 'export', icon: 'share-outline', path: 'export' },
 ] as const;
 

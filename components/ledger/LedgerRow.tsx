@@ -49,7 +49,7 @@ function ExpenseRow({ expense }: { expense: Shown<'expenses'> }): ReactNode {
 
   const [first, second] = [...payers]
     .sort((a, b) => Number(b.memberId === myId) - Number(a.memberId === myId))
-    .map(({ memberId }) => nameOrYou(memberId));
+    .map(({ memberId }) => (memberId === myId ? nameOrYou(myId) : words.shortName(memberId)));
   const who = second
     ? t(payers.length === 2 ? 'row.two' : 'row.several', { first, second, more: payers.length - 1 })
     : first;

@@ -1,7 +1,8 @@
-import { type ComponentProps, type ReactElement, type ReactNode, useMemo } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { List } from '@/components/ui/List';
+import { List, type ListProps } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/layout';
 import { formatMonth } from '@/lib/format/dates';
@@ -30,21 +31,29 @@ function underMonths<Entry extends Dated>(entries: readonly Entry[]): (Entry | M
   return rows;
 }
 
-interface Props<Entry> extends Pick<ComponentProps<typeof List>, 'load' | 'empty' | 'header'> {
+interface Props<Entry> extends Pick<ListProps<Entry>, 'load' | 'empty' | 'header'> {
   /** Already in order of date. */
   entries: readonly Entry[];
   renderEntry(entry: Entry): ReactElement;
+  /** What chose the entries. When it changes, the list returns to its top. */
+  filter?: object;
 }
 
 export function MonthList<Entry extends Dated>({
   entries,
   renderEntry,
+  filter,
   ...list
 }: Props<Entry>): ReactNode {
   const rows = useMemo(() => underMonths(entries), [entries]);
+  const scroller = useRef<FlashListRef<Entry | MonthHeading>>(null);
+  useEffect(() => {
+    if (filter) scroller.current?.scrollToTop();
+  }, [filter]);
   return (
     <List
       {...list}
+      ref={scroller}
       items={rows}
       typeOf={(row) => ('month' in row ? 'month' : 'entry')}
       renderItem={(row) =>

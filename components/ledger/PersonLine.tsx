@@ -32,7 +32,7 @@ export function PersonLine({
       >
         {hasLeft && !isFormer(member) ? t('balances.left', { name }) : name}
       </Text>
-      <Row wrap style={styles.figures}>
+      <Row wrap gap="tight" style={styles.figures}>
         {children}
       </Row>
     </Row>
@@ -40,12 +40,10 @@ export function PersonLine({
 }
 
 const styles = StyleSheet.create({
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   figures: {
     maxWidth: '55%',
     justifyContent: 'flex-end',
     alignItems: 'baseline',
-    columnGap: 6,
-    rowGap: 0,
   },
 });

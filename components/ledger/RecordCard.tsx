@@ -48,7 +48,7 @@ export function RecordCard({ record, subtitle, children }: Props): ReactNode {
           {formatDate(dateOf(record.date), 'shortDay')}
         </Text>
       </Column>
-      <Row fill wrap style={styles.body}>
+      <Row fill wrap gap="tight" style={styles.body}>
         <Column gap="hair" style={styles.words}>
           <Text variant="strong" numberOfLines={2}>
             {words.title(record)}
@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
   },
   day: { minWidth: 46, alignItems: 'center' },
   // Where a long amount or large text would squeeze the words, the figures drop below them.
-  body: { justifyContent: 'flex-end', columnGap: SPACE.small, rowGap: SPACE.hair },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+  body: { justifyContent: 'flex-end' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
   figures: { maxWidth: '100%', alignItems: 'flex-end' },
 });

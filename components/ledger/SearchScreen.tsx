@@ -84,6 +84,7 @@ export function SearchScreen(): ReactNode {
       <MonthList
         load={load}
         entries={found}
+        filter={applied}
         renderEntry={(record) => <LedgerRow record={record} />}
         header={found.length > 0 ? <FoundTotals found={found} /> : null}
         empty={{

@@ -22,7 +22,7 @@ import {
 import { FigureLine } from './FigureLine';
 import { MonthList } from './MonthList';
 import { RecordCard } from './RecordCard';
-import { standingOf, useLedgerWords } from './useLedgerWords';
+import { useLedgerWords } from './useLedgerWords';
 
 function Totals({ memberId, statement }: { memberId: string; statement: Statement }): ReactNode {
   const { t } = useTranslation('ledger');
@@ -54,13 +54,7 @@ function Totals({ memberId, statement }: { memberId: string; statement: Statemen
   );
 }
 
-function Line({
-  memberId,
-  line,
-}: {
-  memberId: string;
-  line: StatementLine<ShownMoney>;
-}): ReactNode {
+function Line({ line }: { line: StatementLine<ShownMoney> }): ReactNode {
   const { t } = useTranslation('ledger');
   const words = useLedgerWords();
   const { record, parts, changeMinor, runningMinor } = line;
@@ -72,10 +66,8 @@ function Line({
       <Text variant="strong" figures>
         {words.signedMoney(changeMinor)}
       </Text>
-      <Text variant="caption" color={balanceTone(runningMinor)} figures>
-        {t(`statement.running.${words.whose(memberId)}.${standingOf(runningMinor)}`, {
-          amount: words.money(Math.abs(runningMinor)),
-        })}
+      <Text variant="caption" color="muted" figures>
+        {t('statement.running', { amount: words.signedMoney(runningMinor) })}
       </Text>
     </RecordCard>
   );
@@ -94,7 +86,7 @@ export function StatementScreen(): ReactNode {
         <MonthList
           load={load}
           entries={lines}
-          renderEntry={(line) => <Line memberId={memberId} line={line} />}
+          renderEntry={(line) => <Line line={line} />}
           header={lines.length > 0 ? <Totals memberId={memberId} statement={statement} /> : null}
           empty={{
             icon: 'receipt-outline',
@@ -110,5 +102,5 @@ export function StatementScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  balance: { flex: 1 },
+  balance: { flex: 1, minWidth: 0 },
 });

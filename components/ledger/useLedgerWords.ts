@@ -14,6 +14,8 @@ export interface LedgerWords {
   signedMoney(amountMinor: number): string;
   /** "¥12,000 at a rate of 0.0062". */
   foreign(amount: ForeignAmount): string;
+  /** A long name is cut to its first word, unless someone else's begins the same. */
+  shortName(memberId: string): string;
   /** Picks between the "you" and the third-person form of a text. */
   whose(memberId: string): 'mine' | 'theirs';
   /** "Ben owes €33.33". */
@@ -23,6 +25,8 @@ export interface LedgerWords {
   title(record: MoneyRecord): string;
 }
 
+const LONGEST_WHOLE_NAME = 14;
+
 export function standingOf(balanceMinor: number): 'owed' | 'owing' | 'settled' {
   if (balanceMinor === 0) return 'settled';
   return balanceMinor > 0 ? 'owed' : 'owing';
@@ -30,7 +34,7 @@ export function standingOf(balanceMinor: number): 'owed' | 'owing' | 'settled' {
 
 export function useLedgerWords(): LedgerWords {
   const { t } = useTranslation('ledger');
-  const { group, myId, nameOf } = useGroup();
+  const { group, members, myId, nameOf } = useGroup();
   const words: LedgerWords = {
     money: (amountMinor) => formatMoney(amountMinor, group.currency),
     signedMoney: (amountMinor) =>
@@ -38,6 +42,14 @@ export function useLedgerWords(): LedgerWords {
     foreign({ amountMinor, currency, rate }) {
       const amount = formatMoney(amountMinor, currency);
       return rate ? t('atRate', { amount, rate }) : amount;
+    },
+    shortName(memberId) {
+      const name = nameOf(memberId);
+      if (name.length <= LONGEST_WHOLE_NAME) return name;
+      const [first = name] = name.split(' ');
+      return members.some(({ id }) => id !== memberId && nameOf(id).startsWith(first))
+        ? name
+        : first;
     },
     whose: (memberId) => (memberId === myId ? 'mine' : 'theirs'),
     balance: (memberId, balanceMinor) =>
@@ -47,7 +59,10 @@ export function useLedgerWords(): LedgerWords {
       }),
     transfer({ fromId, toId }, tense) {
       const side = fromId === myId ? 'fromMe' : toId === myId ? 'toMe' : 'others';
-      return t(`transfer.${tense}.${side}`, { from: nameOf(fromId), to: nameOf(toId) });
+      return t(`transfer.${tense}.${side}`, {
+        from: words.shortName(fromId),
+        to: words.shortName(toId),
+      });
     },
     title: (record) => (isRepayment(record) ? words.transfer(record, 'made') : record.title),
   };

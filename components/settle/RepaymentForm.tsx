@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormText } from '@/components/form/FormText';
+import { FormAmount } from '@/components/form/FormAmount';
 import { RecordEditor } from '@/components/form/RecordEditor';
 import { MemberPicker } from '@/components/group/MemberPicker';
 import { RecordHistory } from '@/components/history/RecordHistory';
 import { DateField } from '@/components/ui/DateField';
-import { Text } from '@/components/ui/Text';
 import { useGroup } from '@/context/GroupContext';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import type { Editing } from '@/hooks/useEditing';
@@ -80,18 +79,13 @@ export function RepaymentForm({ editing }: { editing: Editing<'repayments'> }): 
           )}
         />
       ))}
-      <FormText
+      <FormAmount
         control={control}
         name="amount"
         label={t('fields.amount')}
         hint={editing.record ? undefined : t('repayment.partHint')}
-        inputMode="decimal"
+        currency={currency}
         selectTextOnFocus
-        trailing={
-          <Text variant="label" color="muted">
-            {currency}
-          </Text>
-        }
       />
       <Controller
         control={control}

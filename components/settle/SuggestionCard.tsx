@@ -64,5 +64,5 @@ export function SuggestionCard({ transfer }: { transfer: Transfer }): ReactNode 
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.tight, paddingBottom: SPACE.between },
-  payment: { flex: 1, marginStart: SPACE.tight },
+  payment: { flex: 1, minWidth: 0, marginStart: SPACE.tight },
 });

@@ -89,7 +89,7 @@ export function CategoryChart({ totals, onPick }: Props): ReactNode {
           key={slice.category}
           leading={<CategoryDisc category={slice.category} size={36} />}
           title={t(`common:categories.${slice.category}`)}
-          subtitle={slice.fraction > 0 ? t('percent', { value: percentOf(slice) }) : undefined}
+          subtitle={percentOf(slice) > 0 ? t('percent', { value: percentOf(slice) }) : undefined}
           trailing={
             <Text variant="strong" figures>
               {words.money(slice.amountMinor)}

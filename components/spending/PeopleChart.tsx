@@ -10,6 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SPACE, TOUCH_SIZE } from '@/constants/layout';
 import { useGroup } from '@/context/GroupContext';
 import { useTheme } from '@/hooks/useTheme';
+import { isActive, type Member } from '@/shared/members';
 
 const BAR = { height: 8, rx: 4 };
 
@@ -23,6 +24,8 @@ export function PeopleChart({ totals, onPick }: Props): ReactNode {
   const { colors, seriesColor } = useTheme();
   const { memberById } = useGroup();
   const words = useLedgerWords();
+  const colorOf = (member?: Member): string =>
+    member && isActive(member) ? seriesColor(member.joinOrder) : colors.muted;
   const largestMinor = Math.max(1, ...totals.values());
   return (
     <Card>
@@ -45,7 +48,7 @@ export function PeopleChart({ totals, onPick }: Props): ReactNode {
               <Rect
                 {...BAR}
                 width={`${((Math.max(0, amountMinor) / largestMinor) * 100).toFixed(1)}%`}
-                fill={seriesColor(memberById(memberId)?.joinOrder ?? 0)}
+                fill={colorOf(memberById(memberId))}
               />
             </Svg>
           </Touchable>

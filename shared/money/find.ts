@@ -36,9 +36,11 @@ function namedIn(record: MoneyRecord): string[] {
     : record.payers.map(({ memberId }) => memberId);
 }
 
-/** A word as typed and, if it reads as an amount such as `€1,250.00` or `12,50`, as plain digits. */
+const CURRENCY_SIGNS = /[$£¥\u20a0-\u20c0]/g;
+
+/** A word as typed and, if it reads as an amount such as `1,250.00` or `12,50`, as plain digits. */
 function spellingsOf(word: string): string[] {
-  const { value } = readDecimal(word.replace(/[$£¥\u20a0-\u20c0]/, ''), 2);
+  const { value } = readDecimal(word, 2);
   return value && value !== word ? [word, value] : [word];
 }
 
@@ -51,7 +53,7 @@ export function findRecords<Entry extends MoneyRecord>(
   { query = '', memberId, category, month }: LedgerFilter & { query?: string },
   nameOf: (memberId: string) => string,
 ): Entry[] {
-  const words = searchWords(query).map(spellingsOf);
+  const words = searchWords(query.replace(CURRENCY_SIGNS, ' ')).map(spellingsOf);
   const foldedNames: Record<string, string> = {};
   const holds = (record: Entry, word: string): boolean =>
     foldedText(record).includes(word) ||
