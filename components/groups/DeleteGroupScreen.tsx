@@ -43,8 +43,9 @@ function OpenBalances(): ReactNode {
             key={memberId}
             title={nameOrYou(memberId)}
             leading={<MemberAvatar memberId={memberId} />}
-            trailing={<MemberBalance memberId={memberId} balanceMinor={balanceMinor} />}
-          />
+          >
+            <MemberBalance memberId={memberId} balanceMinor={balanceMinor} />
+          </Item>
         ))}
       </Card>
     </Section>

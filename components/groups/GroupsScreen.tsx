@@ -18,8 +18,6 @@ import { GroupCard } from './GroupCard';
 import { joinHref, NEW_GROUP_HREF } from './hrefs';
 import { JoinButton } from './JoinButton';
 
-const TEAL = 1;
-
 function ProfileButton(): ReactNode {
   const { t } = useTranslation('groups');
   const { displayName, avatarUrl } = useAccount().user;
@@ -29,7 +27,7 @@ function ProfileButton(): ReactNode {
       onPress={() => router.push('/profile')}
       style={styles.profile}
     >
-      <Avatar name={displayName} avatarUrl={avatarUrl} colorIndex={TEAL} size={TOUCH_SIZE} />
+      <Avatar name={displayName} avatarUrl={avatarUrl} size={TOUCH_SIZE} />
     </Touchable>
   );
 }

@@ -19,7 +19,7 @@ export function InviteLanding(): ReactNode {
     if (canJoin) return;
     void keepInvite(storage, code)
       .then(() => showToast(i18n.t('groups:join.signInFirst')), showError)
-      .then(() => router.replace('/'));
+      .then(() => router.dismissTo('/sign-in'));
   }, [canJoin, storage, code]);
 
   return canJoin && <Redirect href={joinHref(code)} />;

@@ -1,25 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
-import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
-import { IconDisc } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { GROUP_ICONS } from '@/constants/icons';
-import { SPACE } from '@/constants/layout';
 import type { InvitePreview } from '@/shared/invites';
+
+import { CoverCard } from './CoverCard';
 
 export function InvitedGroup({ preview }: { preview: InvitePreview }): ReactNode {
   const { t } = useTranslation(['groups', 'common']);
   const { name, type, peopleCount, ownerName, alreadyMember } = preview;
   return (
-    <Card style={styles.card}>
-      <IconDisc name={GROUP_ICONS[type]} size={64} />
-      <Column gap="tight" style={styles.words}>
+    <CoverCard type={type}>
+      <Column gap="tight">
         <Text role="heading" variant="heading" centered>
           {name}
         </Text>
@@ -30,7 +26,7 @@ export function InvitedGroup({ preview }: { preview: InvitePreview }): ReactNode
           {alreadyMember ? t('join.alreadyMember') : t('join.invitedBy', { name: ownerName })}
         </Text>
       </Column>
-    </Card>
+    </CoverCard>
   );
 }
 
@@ -67,8 +63,3 @@ export function GuestChoice({ guests, value, onChange }: ChoiceProps): ReactNode
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { alignItems: 'center', paddingVertical: SPACE.section },
-  words: { alignSelf: 'stretch' },
-});

@@ -21,15 +21,15 @@ const TILES = [
   { tool: 'map', kind: 'places' },
 ] as const;
 
-function ToolTile({ tool, kind }: (typeof TILES)[number]): ReactNode {
+function ToolTile({ tool, kind, wide }: (typeof TILES)[number] & { wide: boolean }): ReactNode {
   const { t } = useTranslation(['groups', 'common']);
   const { href } = useGroup();
   const { records, load } = useRecords(kind);
   const count = records.filter((record) => !('checked' in record && record.checked)).length;
   return (
-    <Card onPress={() => router.navigate(href(tool))} style={styles.tile}>
+    <Card onPress={() => router.navigate(href(tool))} style={[styles.tile, wide && styles.wide]}>
       <IconDisc name={TOOL_REGISTRY[tool].icon} size={40} />
-      <Column gap="hair">
+      <Column gap="hair" fill={wide}>
         <Text variant="strong">{t(`common:tools.${tool}`)}</Text>
         <Text variant="meta" color="muted">
           {load.status === 'ready' && count > 0
@@ -49,8 +49,12 @@ export function ToolTiles(): ReactNode {
   return (
     <Section title={t('home.glance')}>
       <Row wrap style={styles.tiles}>
-        {tiles.map((tile) => (
-          <ToolTile key={tile.tool} {...tile} />
+        {tiles.map((tile, index) => (
+          <ToolTile
+            key={tile.tool}
+            {...tile}
+            wide={index % 2 === 0 && index === tiles.length - 1}
+          />
         ))}
       </Row>
     </Section>
@@ -60,4 +64,5 @@ export function ToolTiles(): ReactNode {
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
   tile: { flexGrow: 1, flexBasis: '40%' },
+  wide: { flexDirection: 'row', alignItems: 'center' },
 });

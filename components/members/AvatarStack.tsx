@@ -11,17 +11,16 @@ import { useTheme } from '@/hooks/useTheme';
 const MOST_DISCS = 5;
 const SIZE = 30;
 const RING = 2;
-const OVERLAP = 6;
+const OVERLAP = 4;
 
-/** The group's people at a glance. `on` is what lies behind them, which rings each disc. */
-export function AvatarStack({ on }: { on: 'page' | 'card' }): ReactNode {
+export function AvatarStack(): ReactNode {
   const { t } = useTranslation('members');
   const { colors } = useTheme();
   const { activeMembers } = useGroup();
   const shown =
     activeMembers.length > MOST_DISCS ? activeMembers.slice(0, MOST_DISCS - 1) : activeMembers;
   const others = activeMembers.length - shown.length;
-  const ring = [styles.ring, { borderColor: colors[on] }];
+  const ring = [styles.ring, { borderColor: colors.card }];
   return (
     <View aria-hidden style={styles.stack}>
       {shown.map(({ id }) => (

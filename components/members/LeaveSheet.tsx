@@ -53,11 +53,9 @@ function LeaveChoices({ onClose }: { onClose(): void }): ReactNode {
   return (
     <>
       <Card>
-        <Item
-          title={t('leave.balance')}
-          leading={<MemberAvatar memberId={myId} />}
-          trailing={<MemberBalance memberId={myId} balanceMinor={balanceMinor} />}
-        />
+        <Item title={t('leave.balance')} leading={<MemberAvatar memberId={myId} />}>
+          <MemberBalance memberId={myId} balanceMinor={balanceMinor} />
+        </Item>
       </Card>
       <Text color="muted">{t(isLastAccount ? 'leave.lastHint' : 'leave.hint')}</Text>
       <UnsentWritesNotice />

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { MemberAvatar } from '@/components/group/MemberAvatar';
-import { balanceTone } from '@/components/money/BalanceWords';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -15,29 +14,25 @@ import { SPACE } from '@/constants/layout';
 import { useGroup } from '@/context/GroupContext';
 import { useGroupRequests } from '@/hooks/useGroupRequests';
 import { useTheme } from '@/hooks/useTheme';
-import { formatMoney } from '@/lib/format/money';
 import { isActive, isClaimed, isGuest, type Member } from '@/shared/members';
 
 import { MemberActions } from './MemberActions';
+import { MemberBalance } from './MemberBalance';
+
+interface Props {
+  member: Member;
+  balanceMinor: number;
+}
 
 function Standing({ member, balanceMinor }: Props): ReactNode {
-  const { t } = useTranslation(['members', 'common']);
-  const { group, myId } = useGroup();
-  const tone = balanceTone(balanceMinor);
+  const { t } = useTranslation('members');
   const role = isGuest(member) ? 'guest' : member.role;
   return (
     <Row wrap gap="small" style={styles.standing}>
       {isActive(member) && (
         <Badge label={t(`roles.${role}`)} tone={role === 'owner' ? 'secondary' : 'muted'} />
       )}
-      {tone !== 'muted' && (
-        <Text variant="meta" color={tone} figures style={styles.balance}>
-          {t('balance', {
-            words: t(`common:balance.${member.id === myId ? 'mine' : 'theirs'}.${tone}`),
-            amount: formatMoney(Math.abs(balanceMinor), group.currency),
-          })}
-        </Text>
-      )}
+      {balanceMinor !== 0 && <MemberBalance memberId={member.id} balanceMinor={balanceMinor} />}
     </Row>
   );
 }
@@ -58,11 +53,6 @@ function ExcludeSwitch({ member }: { member: Member }): ReactNode {
       />
     </Column>
   );
-}
-
-interface Props {
-  member: Member;
-  balanceMinor: number;
 }
 
 export function MemberCard({ member, balanceMinor }: Props): ReactNode {

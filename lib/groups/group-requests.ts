@@ -1,4 +1,5 @@
 import {
+  type DefaultSplit,
   type GroupSettings,
   type MyGroup,
   type NewGroup,
@@ -49,6 +50,13 @@ export class GroupRequests {
       const tools = groups?.find(({ id }) => id === this.groupId)?.tools;
       if (tools) await this.edit({ tools: withTool(tools, tool, on) });
     });
+  }
+
+  /** Null goes back to equal among everyone. */
+  async setDefaultSplit(split: Omit<DefaultSplit, 'rosterIds'> | null): Promise<void> {
+    const { api } = this.replica;
+    const path = `${this.path}/default-split`;
+    await adopt(this.replica, split ? api.put(path, split) : api.delete(path));
   }
 
   addGuest(guest: NewGuest): Promise<void> {

@@ -4,8 +4,8 @@ import { Person, type Seat } from '@/dev/person';
 import { Api } from '@/lib/api/api';
 import type { Method, Transport } from '@/lib/api/transport';
 import { isRefusal, Refusal } from '@/shared/errors';
-import { groupSettingsSchema, type NewGroup, newGroupSchema } from '@/shared/groups';
-import { INVITE_ALPHABET, inviteCode } from '@/shared/invites';
+import { groupEditSchema, type NewGroup, newGroupSchema } from '@/shared/groups';
+import { INVITE_ALPHABET, joinSchema, previewFor } from '@/shared/invites';
 import { parseOrRefuse } from '@/shared/issues';
 import { KINDS } from '@/shared/records/kinds';
 import { writeStampSchema } from '@/shared/records/write';
@@ -88,6 +88,12 @@ export class MemoryServer {
     return `K7MPQ${INVITE_ALPHABET[[...this.groups.values()].indexOf(held)]}`;
   }
 
+  private groupOfCode(code: string) {
+    const held = [...this.groups.values()].find((group) => this.codeOf(group) === code);
+    if (!held) throw new Refusal('invite_unknown');
+    return held;
+  }
+
   private addGroupRoutes() {
     const seat = (held: MemoryGroup, user: User) => {
       if (!held.seenBy(user)) held.addSeat(user.displayName, user.id);
@@ -102,7 +108,7 @@ export class MemoryServer {
       return seat(held, user);
     });
     this.route('PATCH', GROUP, ({ user, held, body }) => {
-      Object.assign(held.group, parseOrRefuse(groupSettingsSchema.partial(), body));
+      Object.assign(held.group, parseOrRefuse(groupEditSchema, body));
       held.advance('group', held.group.id);
       return held.seenBy(user);
     });
@@ -111,11 +117,14 @@ export class MemoryServer {
       code: this.codeOf(held),
       expiresAt: new Date(Date.now() + 7 * 86_400_000).toISOString(),
     }));
+    this.route('POST', '/join/preview', ({ user, body }) => {
+      const held = this.groupOfCode(parseOrRefuse(joinSchema, body).code);
+      return previewFor(user.id, held.group, held.seats);
+    });
     this.route('POST', '/join', ({ user, body }) => {
-      const held = [...this.groups.values()].find(
-        (group) => this.codeOf(group) === inviteCode.parse(body.code),
-      );
-      if (!held) throw new Refusal('invite_unknown');
+      const { code, guestId } = parseOrRefuse(joinSchema, body);
+      const held = this.groupOfCode(code);
+      if (guestId) held.updateSeat(guestId, { userId: user.id, displayName: user.displayName });
       return seat(held, user);
     });
     this.route('GET', `${GROUP}/members`, ({ held }) => ({
