@@ -56,13 +56,14 @@ export function sameGroup(
 }
 
 export function recordKeys(
-  table: Columns<'groupId' | 'id' | 'revision' | 'createdBy'>,
+  table: Columns<'groupId' | 'id' | 'revision' | 'createdBy' | 'updatedBy'>,
 ): PgTableExtraConfigValue[] {
   return [
     // The id leads so that a look-up by id can never be planned over the revision index.
     primaryKey({ columns: [table.id, table.groupId] }),
     uniqueIndex().on(table.groupId, table.revision),
     sameGroup(table, table.createdBy, memberships),
+    sameGroup(table, table.updatedBy, memberships),
   ];
 }
 
