@@ -13,7 +13,7 @@ function plainDigit(character: string): string {
 }
 
 /** Rewrites digits and marks as ASCII, with a space for each mark that can only group. */
-function plainText(typed: string): string {
+export function plainText(typed: string): string {
   return typed
     .normalize('NFKC')
     .replace(/[\u200e\u200f\u061c]/g, '')
@@ -25,6 +25,11 @@ function plainText(typed: string): string {
 
 // Thousands, or Indian lakhs and crores, with one mark throughout.
 const GROUPED = /^(?:[1-9]\d{0,2}([ .,])(?:\d{3}\1)*|[1-9]\d?([ ,])(?:\d{2}\2)+)\d{3}$/;
+
+/** Whether a lone mark before three last digits could group thousands as well as begin decimals. */
+export function readsTwoWays(typed: string): boolean {
+  return /^\D*[1-9]\d*[.,]\d{3}[^\d.,]*$/.test(plainText(typed));
+}
 
 /**
  * Reads a number as people anywhere type it, and returns it as plain text such as `1250.5`.
@@ -42,7 +47,10 @@ export function readDecimal(typed: string, maxDecimals: number): Reading<string,
   const [, whole = text, mark = '.', decimals = ''] = /^(.*)([.,])(\d*)$/.exec(text) ?? [];
   const wholeIsSound = /^\d*$/.test(whole) || (GROUPED.test(whole) && !whole.includes(mark));
   if (!wholeIsSound) return { problem: 'notANumber' };
-  if (/[1-9]/.test(decimals.slice(maxDecimals))) return { problem: 'tooManyDecimals' };
+  // Spare zeros are dropped, but not from `1500.000`, which may be a million and a half.
+  const couldBeThousands = maxDecimals < 3 && readsTwoWays(text);
+  if (couldBeThousands || /[1-9]/.test(decimals.slice(maxDecimals)))
+    return { problem: 'tooManyDecimals' };
   const kept = decimals.slice(0, maxDecimals);
   return { value: (whole.replace(/\D/g, '') || '0') + (kept && `.${kept}`) };
 }

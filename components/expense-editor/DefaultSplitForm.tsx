@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { EditorFrame } from '@/components/form/EditorFrame';
 import { Text } from '@/components/ui/Text';
 import { useGroup } from '@/context/GroupContext';
-import { useAccount } from '@/context/SessionContext';
 import { useAction } from '@/hooks/useAction';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useEditorExit } from '@/hooks/useEditorExit';
+import { useGroupRequests } from '@/hooks/useGroupRequests';
 import { successFeedback } from '@/lib/device/haptics';
 import {
   defaultSplitDraftSchema,
@@ -20,7 +20,6 @@ import {
 } from '@/lib/expense-draft/split-draft';
 import { formatMoney } from '@/lib/format/money';
 import { showToast } from '@/lib/toast';
-import type { MyGroup } from '@/shared/groups';
 import { DEFAULT_SPLIT_MODES } from '@/shared/money/default-split';
 
 import { DefaultSplitNotice } from './ExpenseNotices';
@@ -31,7 +30,7 @@ const EXAMPLE_MINOR = 10_000;
 
 export function DefaultSplitForm(): ReactNode {
   const { t } = useTranslation('expenseEditor');
-  const { api, cache } = useAccount().replica;
+  const requests = useGroupRequests();
   const { group, members, activeMembers, href, nameOrYou } = useGroup();
   const { currency, defaultSplit } = group;
   const exit = useEditorExit(href('expenses'));
@@ -53,13 +52,10 @@ export function DefaultSplitForm(): ReactNode {
 
   const save = useAction(
     handleSubmit(async (checked) => {
-      const path = `/groups/${group.id}/default-split`;
       // Equal among everyone is what no default means, and that never needs another look.
       const isPlain =
         checked.splitMode === 'equal' && checked.shares.length === activeMembers.length;
-      await cache.adoptGroup(
-        await (isPlain ? api.delete<MyGroup>(path) : api.put<MyGroup>(path, checked)),
-      );
+      await requests.setDefaultSplit(isPlain ? null : checked);
       successFeedback();
       showToast(t('defaultSplit.saved'));
       exit.finish();
@@ -83,11 +79,10 @@ export function DefaultSplitForm(): ReactNode {
         owed={previewOwed(EXAMPLE_MINOR, split.mode, portions, members)}
         error={fieldState.error?.message}
         onChange={onChange}
-      >
-        <Text variant="meta" color="muted">
-          {t('defaultSplit.example', { amount: formatMoney(EXAMPLE_MINOR, currency) })}
-        </Text>
-      </SplitFields>
+      />
+      <Text variant="meta" color="muted">
+        {t('defaultSplit.example', { amount: formatMoney(EXAMPLE_MINOR, currency) })}
+      </Text>
     </EditorFrame>
   );
 }

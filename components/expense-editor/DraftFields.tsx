@@ -38,7 +38,7 @@ export function DraftFields({ editor, dateLabel, children }: Props): ReactNode {
         }}
       />
       <AmountField editor={editor} />
-      <Row style={styles.pair}>
+      <Row wrap style={styles.pair}>
         <View style={styles.half}>
           <DateField
             label={dateLabel}
@@ -75,5 +75,5 @@ export function DraftFields({ editor, dateLabel, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   pair: { alignItems: 'flex-start' },
-  half: { flex: 1 },
+  half: { flexGrow: 1, flexBasis: 150 },
 });

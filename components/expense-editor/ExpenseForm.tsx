@@ -1,10 +1,9 @@
 import { getCalendars } from 'expo-localization';
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EditorFrame } from '@/components/form/EditorFrame';
-import { RecordEditor } from '@/components/form/RecordEditor';
 import { LoadState } from '@/components/ui/LoadState';
 import { Notice } from '@/components/ui/Notice';
 import { useGroup } from '@/context/GroupContext';
@@ -12,13 +11,7 @@ import type { Editing } from '@/hooks/useEditing';
 import { useEditorExit } from '@/hooks/useEditorExit';
 import { useRecords } from '@/hooks/useRecords';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
-import {
-  draftOf,
-  duplicateDraft,
-  type ExpenseDraft,
-  newDraft,
-  type Prefill,
-} from '@/lib/expense-draft/draft';
+import { draftOf, duplicateDraft, type ExpenseDraft, newDraft } from '@/lib/expense-draft/draft';
 import type { CheckedDraft } from '@/lib/expense-draft/draft-schema';
 import { activeAmong } from '@/lib/expense-draft/split-draft';
 import { formatDay, today } from '@/lib/format/dates';
@@ -26,9 +19,8 @@ import { showToast } from '@/lib/toast';
 import { peopleInCost } from '@/shared/records/kinds/expenses';
 import { scheduleIdOf } from '@/shared/records/kinds/schedules';
 
-import { DraftFields } from './DraftFields';
+import { DraftEditor } from './DraftEditor';
 import { DefaultSplitNotice } from './ExpenseNotices';
-import { MoreOptions } from './MoreOptions';
 import { RepeatFields } from './RepeatFields';
 import { useDraftForm } from './useDraftForm';
 
@@ -38,21 +30,18 @@ interface Props {
 
 function ExpenseEditor({
   editing,
-  start,
+  initial,
   notice,
-}: Props & { start(): ExpenseDraft; notice?: ReactNode }): ReactNode {
+}: Props & { initial: ExpenseDraft; notice?: ReactNode }): ReactNode {
   const { t } = useTranslation('expenseEditor');
   const { href } = useGroup();
   const { record, reopened } = editing;
-  const [initial] = useState(start);
   const editor = useDraftForm(initial, { keptIds: record && peopleInCost(record) });
   const scheduleWriter = useRecordWriter('schedules');
   const schedule = useRecords('schedules').byId.get(record ? scheduleIdOf(record) : '');
   const { kind, date } = editor.draft;
   // The phone makes the first of a series itself, unless that one's day is still to come.
   const postedThrough = editing.initial || date <= today() ? date : null;
-  const openedToRepeat = initial.repeat.frequency !== 'never';
-  const repeatFields = !schedule && <RepeatFields editor={editor} postedThrough={postedThrough} />;
 
   async function save({ repeat, ...expense }: CheckedDraft): Promise<boolean> {
     // Writing an untouched expense would undo what someone else has changed meanwhile.
@@ -68,10 +57,12 @@ function ExpenseEditor({
   }
 
   return (
-    <RecordEditor
+    <DraftEditor
       title={t(`headings.${kind}.${record ? 'edit' : 'new'}`)}
       editing={editing}
-      form={editor.form}
+      editor={editor}
+      dateLabel={t('date')}
+      repeatFields={!schedule && <RepeatFields editor={editor} postedThrough={postedThrough} />}
       onSave={save}
       onDelete={null}
     >
@@ -87,11 +78,7 @@ function ExpenseEditor({
           }}
         />
       ) : null}
-      <DraftFields editor={editor} dateLabel={t('date')}>
-        {openedToRepeat && repeatFields}
-      </DraftFields>
-      <MoreOptions editor={editor}>{!openedToRepeat && repeatFields}</MoreOptions>
-    </RecordEditor>
+    </DraftEditor>
   );
 }
 
@@ -112,7 +99,7 @@ function DuplicateEditor({ editing, originalId }: Props & { originalId: string }
   return (
     <ExpenseEditor
       editing={editing}
-      start={() => duplicateDraft(original, group, members, today())}
+      initial={duplicateDraft(original, group, members, today())}
       notice={
         activeAmong(named, members).length < named.length && <Notice message={t('copyLeavesOut')} />
       }
@@ -121,21 +108,18 @@ function DuplicateEditor({ editing, originalId }: Props & { originalId: string }
 }
 
 export function ExpenseForm({ editing }: Props): ReactNode {
-  const { copyOf, ...prefill } = useLocalSearchParams<Prefill & { copyOf?: string }>();
+  const { copyOf, ...prefill } = useLocalSearchParams<{ copyOf?: string }>();
   const { group, members } = useGroup();
   const { initial } = editing;
   if (initial)
     return (
-      <ExpenseEditor
-        editing={editing}
-        start={() => draftOf(initial, initial.date, group.currency)}
-      />
+      <ExpenseEditor editing={editing} initial={draftOf(initial, initial.date, group.currency)} />
     );
   if (copyOf) return <DuplicateEditor editing={editing} originalId={copyOf} />;
   return (
     <ExpenseEditor
       editing={editing}
-      start={() => newDraft(group, members, today(), prefill)}
+      initial={newDraft(group, members, today(), prefill)}
       notice={<DefaultSplitNotice />}
     />
   );

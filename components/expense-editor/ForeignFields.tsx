@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { FormText } from '@/components/form/FormText';
 import { CurrencyField } from '@/components/money/CurrencyField';
 import { ChipChoice, Segmented } from '@/components/ui/Choice';
+import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useGroup } from '@/context/GroupContext';
 import { useRecords } from '@/hooks/useRecords';
 import { lastRates } from '@/lib/expense-draft/earlier-expenses';
 import { formatMoney } from '@/lib/format/money';
+import { readsTwoWays } from '@/shared/decimal';
 
 import type { DraftForm } from './useDraftForm';
 
@@ -49,6 +51,7 @@ function Conversion({ editor, lastRate }: { editor: DraftForm; lastRate?: string
   const { currency } = useGroup().group;
   const { form, draft, reading, change } = editor;
   const { convertBy } = draft;
+  const rate = reading.conversion?.rate;
 
   function hint(): string | undefined {
     if (convertBy === 'charged') return t('foreign.chargedHint');
@@ -83,6 +86,12 @@ function Conversion({ editor, lastRate }: { editor: DraftForm; lastRate?: string
         }
         trailing={<Text color="muted">{currency}</Text>}
       />
+      {rate && readsTwoWays(draft.rate) ? (
+        <Notice
+          tone="muted"
+          message={t('foreign.rateReadAs', { rate: Number(rate), other: rate.replace('.', '') })}
+        />
+      ) : null}
     </>
   );
 }

@@ -1,9 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, type LayoutChangeEvent, StyleSheet } from 'react-native';
 
 import { FormText } from '@/components/form/FormText';
 import { Icon } from '@/components/ui/Icon';
+import { Column } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -15,11 +16,13 @@ import type { DraftForm } from './useDraftForm';
 
 interface Props {
   editor: DraftForm;
+  /** Asks for the form to be scrolled this far down. */
+  onReveal(offset: number): void;
   children?: ReactNode;
 }
 
 /** Open from the start when any of it is in use, and whenever it holds an error. */
-export function MoreOptions({ editor, children }: Props): ReactNode {
+export function MoreOptions({ editor, onReveal, children }: Props): ReactNode {
   const { t } = useTranslation('expenseEditor');
   const { form, draft, reading, errors, change } = editor;
   const { several } = draft.payers;
@@ -27,13 +30,20 @@ export function MoreOptions({ editor, children }: Props): ReactNode {
   const [open, setOpen] = useState(
     Boolean(isRefund || several || reading.conversion || draft.note),
   );
+  const justOpened = useRef(false);
   const holdsError =
     errors.note || errors.rate || errors.charged || errors.repeat || (several && errors.payers);
   if (holdsError && !open) setOpen(true);
 
   function toggle(): void {
     Keyboard.dismiss();
+    justOpened.current = !open;
     setOpen(!open);
+  }
+
+  function reveal({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (justOpened.current) onReveal(layout.y - TOUCH_SIZE - SPACE.small);
+    justOpened.current = false;
   }
 
   return (
@@ -55,7 +65,7 @@ export function MoreOptions({ editor, children }: Props): ReactNode {
         )}
       </Touchable>
       {open && (
-        <>
+        <Column gap="inside" onLayout={reveal}>
           <ForeignFields editor={editor} />
           <SeveralPayers editor={editor} />
           <SwitchRow
@@ -67,7 +77,7 @@ export function MoreOptions({ editor, children }: Props): ReactNode {
           />
           {children}
           <FormText control={form.control} name="note" label={t('note')} multiline />
-        </>
+        </Column>
       )}
     </>
   );

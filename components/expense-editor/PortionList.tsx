@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { usePickableMembers } from '@/components/group/MemberPicker';
 import { Card } from '@/components/ui/Card';
@@ -9,7 +9,7 @@ import { FieldError } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { SPACE } from '@/constants/layout';
+import { SPACE, TOUCH_SIZE } from '@/constants/layout';
 import { useGroup } from '@/context/GroupContext';
 import { type Portions, shareTheRest, textFor, type Typed } from '@/lib/expense-draft/portions';
 import { isActive } from '@/shared/members';
@@ -39,9 +39,14 @@ function WhatIsLeft({
   onFill(typed: Typed): void;
 }): ReactNode {
   const { t } = useTranslation('expenseEditor');
-  const { members } = useGroup();
-  const { left, unit, blankIds } = portions;
-  if (left === undefined) return null;
+  const { members, nameOrYou } = useGroup();
+  const { left, unit, blankIds, problem } = portions;
+  if (problem?.params.memberId)
+    return <Notice message={describeProblem(problem, nameOrYou)} icon="alert-circle-outline" />;
+  if (left === undefined) {
+    const hint = t(unit === 'shares' ? 'portions.sharesHint' : 'portions.needsAmount');
+    return <Notice message={hint} tone="muted" />;
+  }
   const fill = {
     label: t('portions.fillRest'),
     onPress: () => onFill(shareTheRest(portions, members)),
@@ -56,7 +61,7 @@ function WhatIsLeft({
   );
 }
 
-/** People to tick, each with their part of a total, and below them what is left or over. */
+/** People to tick, each with their part of a total, under a line that says what is left or over. */
 export function PortionList({
   label,
   memberIds,
@@ -68,14 +73,22 @@ export function PortionList({
   onChange,
 }: Props): ReactNode {
   const { t } = useTranslation('expenseEditor');
-  const { nameOf, nameOrYou } = useGroup();
+  const { nameOf } = useGroup();
   const offered = usePickableMembers(memberIds);
-  const { unit, problem } = portions;
+  const { unit } = portions;
   const activeIds = offered.filter(isActive).map(({ id }) => id);
   const including = (ids: string[]): string[] => [...new Set([...memberIds, ...ids])];
 
   return (
     <Column gap="small" role="group" aria-label={label}>
+      {entryLabel && (
+        <View style={styles.standing}>
+          <WhatIsLeft
+            portions={portions}
+            onFill={(rest) => onChange(memberIds, { ...typed, ...rest })}
+          />
+        </View>
+      )}
       <Card style={styles.people}>
         {offered.length > MOST_TICKED_ONE_BY_ONE && (
           <Checkbox
@@ -110,18 +123,13 @@ export function PortionList({
           );
         })}
       </Card>
-      <WhatIsLeft
-        portions={portions}
-        onFill={(rest) => onChange(memberIds, { ...typed, ...rest })}
-      />
-      {!error && problem?.params.memberId ? (
-        <Notice message={describeProblem(problem, nameOrYou)} icon="alert-circle-outline" />
-      ) : null}
       <FieldError message={error} />
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  // One height with or without its button, so the rows below hold still while someone types.
+  standing: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
   people: { gap: 0, paddingVertical: SPACE.tight, paddingHorizontal: SPACE.between },
 });

@@ -28,7 +28,7 @@ interface Props {
   entry?: Entry;
 }
 
-const ENTRY_WIDTH = { money: 120, other: 96 };
+const ENTRY_WIDTH = { money: 120, other: 100 };
 const WIDEST_FONT_SCALE = 1.4;
 
 function PortionEntry({ unit, ...input }: Entry): ReactNode {

@@ -3,13 +3,13 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GroupScreen } from '@/components/group/GroupScreen';
+import { CategoryDisc } from '@/components/ledger/CategoryDisc';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { IconDisc } from '@/components/ui/Icon';
 import { Item } from '@/components/ui/Item';
 import { List } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
-import { CATEGORY_ICONS } from '@/constants/icons';
+import { TOUCH_SIZE } from '@/constants/layout';
 import { useGroup } from '@/context/GroupContext';
 import { useRecords } from '@/hooks/useRecords';
 import { formatDay } from '@/lib/format/dates';
@@ -18,44 +18,38 @@ import type { Shown } from '@/lib/sync/overlay';
 import { ascending } from '@/shared/order';
 import { pauseOf, type Schedule } from '@/shared/records/kinds/schedules';
 
+function ScheduleState({ schedule }: { schedule: Schedule }): ReactNode {
+  const { t } = useTranslation('expenseEditor');
+  const { group, members, nameOf } = useGroup();
+  const pause = pauseOf(schedule, group.currency, members);
+  if (!schedule.nextDate) return <Badge label={t('repeating.ended')} />;
+  if (pause) {
+    const why = t(`pause.${pause.reason}.why`, { name: nameOf(pause.memberId) });
+    return <Badge tone="pending" icon="pause" label={t('repeating.paused', { why })} />;
+  }
+  const day = formatDay(schedule.nextDate);
+  return <Badge tone="secondary" icon="repeat" label={t('repeating.next', { day })} />;
+}
+
 function ScheduleCard({ schedule }: { schedule: Shown<'schedules'> }): ReactNode {
   const { t } = useTranslation('expenseEditor');
-  const { group, members, href, nameOf } = useGroup();
-  const { id, nextDate } = schedule;
-  const pause = pauseOf(schedule, group.currency, members);
+  const { href } = useGroup();
   const frequency = t(`repeat.frequencies.${schedule.frequency}`);
-  const state = nextDate ? (pause ? 'paused' : 'running') : 'ended';
   return (
-    <Card onPress={() => router.push(href('expenses/edit-repeating', { id }))}>
+    <Card onPress={() => router.push(href('expenses/edit-repeating', { id: schedule.id }))}>
       <Item
         title={schedule.title}
-        subtitle={t(`repeating.states.${state}`, {
-          frequency,
-          day: nextDate && formatDay(nextDate),
-        })}
-        muted={state === 'ended'}
+        subtitle={schedule.kind === 'refund' ? t('repeating.refund', { frequency }) : frequency}
+        muted={!schedule.nextDate}
         pending={schedule.pending}
-        leading={
-          <IconDisc
-            name={CATEGORY_ICONS[schedule.category]}
-            tone={state === 'running' ? 'secondary' : 'muted'}
-          />
-        }
+        leading={<CategoryDisc category={schedule.category} size={TOUCH_SIZE} />}
         trailing={
           <Text variant="strong" figures>
             {formatMoney(schedule.amountMinor, schedule.currency)}
           </Text>
         }
-      >
-        {schedule.kind === 'refund' && <Badge label={t('refund')} tone="owed" />}
-      </Item>
-      {pause && (
-        <Badge
-          tone="pending"
-          icon="pause"
-          label={t(`pause.${pause.reason}.why`, { name: nameOf(pause.memberId) })}
-        />
-      )}
+      />
+      <ScheduleState schedule={schedule} />
     </Card>
   );
 }

@@ -1,8 +1,7 @@
-import { type ReactNode, useState } from 'react';
 import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecordEditor } from '@/components/form/RecordEditor';
 import { Notice } from '@/components/ui/Notice';
 import { useGroup } from '@/context/GroupContext';
 import type { Editing } from '@/hooks/useEditing';
@@ -10,10 +9,9 @@ import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { confirm } from '@/lib/confirm';
 import { scheduleDraft } from '@/lib/expense-draft/draft';
 import type { FieldsOf } from '@/shared/records/kinds';
-import { pauseOf } from '@/shared/records/kinds/schedules';
+import { pauseOf, scheduleSchema } from '@/shared/records/kinds/schedules';
 
-import { DraftFields } from './DraftFields';
-import { MoreOptions } from './MoreOptions';
+import { DraftEditor } from './DraftEditor';
 import { RepeatFields } from './RepeatFields';
 import { useDraftForm } from './useDraftForm';
 
@@ -28,8 +26,7 @@ function ScheduleEditor({
   const { t } = useTranslation('expenseEditor');
   const { group, members, nameOf } = useGroup();
   const writer = useRecordWriter('schedules');
-  const [initial] = useState(() => scheduleDraft(schedule, group.currency));
-  const editor = useDraftForm(initial, { schedule });
+  const editor = useDraftForm(scheduleDraft(schedule, group.currency), { schedule });
   const pause = editing.record && pauseOf(editing.record, group.currency, members);
 
   async function stop(): Promise<boolean> {
@@ -43,11 +40,17 @@ function ScheduleEditor({
   }
 
   return (
-    <RecordEditor
+    <DraftEditor
       title={t('repeating.editTitle')}
       editing={editing}
-      form={editor.form}
-      onSave={({ repeat, ...cost }) => editing.save({ ...schedule, ...cost, ...repeat })}
+      editor={editor}
+      dateLabel={t('repeating.nextDate')}
+      repeatFields={
+        <RepeatFields editor={editor} postedThrough={schedule.postedThrough} schedule={schedule} />
+      }
+      onSave={({ repeat, ...cost }) =>
+        editing.save(scheduleSchema.parse({ ...schedule, ...cost, ...repeat }))
+      }
       onDelete={stop}
     >
       {pause ? (
@@ -58,11 +61,7 @@ function ScheduleEditor({
       ) : (
         <Notice tone="muted" message={t('repeating.futureOnly')} />
       )}
-      <DraftFields editor={editor} dateLabel={t('repeating.nextDate')}>
-        <RepeatFields editor={editor} postedThrough={schedule.postedThrough} schedule={schedule} />
-      </DraftFields>
-      <MoreOptions editor={editor} />
-    </RecordEditor>
+    </DraftEditor>
   );
 }
 

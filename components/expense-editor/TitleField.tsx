@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -26,7 +26,8 @@ export function TitleField({ editor: { form }, onRecognise, onPick }: Props): Re
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control: form.control, name: 'title' });
-  const { records } = useRecords('expenses');
+  // A long ledger is gone through after the editor has appeared.
+  const records = useDeferredValue(useRecords('expenses').records, []);
   const known = useMemo(() => knownTitles(records), [records]);
   const [suggestions, setSuggestions] = useState<KnownTitle[]>([]);
   const [startsEmpty] = useState(value === '');

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { addIssue, type FieldIssue, fieldIssues } from '@/shared/issues';
 import { isActive, type Member } from '@/shared/members';
 import { type Recurrence, recurrenceSchema } from '@/shared/money/recurrence';
-import { apportion } from '@/shared/money/split';
+import { splitAmount } from '@/shared/money/split';
 import type { FieldsOf } from '@/shared/records/kinds';
 import { type Cost, costFields, expenseSchema } from '@/shared/records/kinds/expenses';
 
@@ -62,14 +62,15 @@ function draftIssues(
 }
 
 /** Payments typed in a foreign currency divide the converted amount in the same proportions. */
-function payersOf({ payers, amountMinor = 0 }: DraftReading): Cost['payers'] {
-  const paid = apportion(
-    amountMinor,
-    payers.entries.map(({ value }) => value),
-  );
-  return payers.entries
-    .map(({ memberId }, index) => ({ memberId, paidMinor: paid[index] ?? 0 }))
-    .filter(({ paidMinor }) => paidMinor > 0);
+function payersOf(
+  { payers, amountMinor = 0 }: DraftReading,
+  members: readonly Member[],
+): Cost['payers'] {
+  const parts = splitAmount({ amountMinor, splitMode: 'shares', shares: payers.entries }, members);
+  return payers.entries.flatMap(({ memberId }) => {
+    const paidMinor = parts.find((part) => part.memberId === memberId)?.owedMinor;
+    return paidMinor ? [{ memberId, paidMinor }] : [];
+  });
 }
 
 /** A schedule whose rhythm is untouched keeps its start, so the 31st survives an edit in February. */
@@ -92,7 +93,7 @@ function fieldsOf(draft: ExpenseDraft, reading: DraftReading, setting: DraftSett
     note: note.trim() === '' ? null : note,
     amountMinor: reading.amountMinor,
     currency: setting.currency,
-    payers: payersOf(reading),
+    payers: payersOf(reading, setting.members),
     splitMode: shares.mode,
     shares: reading.shares.entries,
     foreign: reading.conversion && {

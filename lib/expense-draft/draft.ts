@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { MyGroup } from '@/shared/groups';
 import type { Member } from '@/shared/members';
 import { writeAmount } from '@/shared/money/amount-text';
@@ -44,21 +46,28 @@ export interface ExpenseDraft {
 
 type DraftGroup = Pick<MyGroup, 'currency' | 'defaultSplit' | 'memberId'>;
 
-export type Prefill = Partial<Record<'title' | 'category' | 'note' | 'repeat', string>>;
+/** What a link may fill in. Whatever it gets wrong is left as it would be. */
+const prefillSchema = z.object({
+  title: z.string().catch(''),
+  category: z.enum(CATEGORIES).catch('other'),
+  note: z.string().catch(''),
+  repeat: z.enum([...FREQUENCIES, 'never']).catch('never'),
+});
 
 export function newDraft(
   group: DraftGroup,
   members: readonly Member[],
   date: string,
-  { title = '', category, note = '', repeat }: Prefill = {},
+  prefill: object = {},
 ): ExpenseDraft {
+  const { title, category, note, repeat } = prefillSchema.parse(prefill);
   return {
     kind: 'expense',
     title,
     amount: '',
     currency: group.currency,
     date,
-    category: CATEGORIES.find((known) => known === category) ?? 'other',
+    category,
     note,
     payers: { several: false, memberIds: [group.memberId], typed: {} },
     shares: startingSplit(group, members),
@@ -66,7 +75,7 @@ export function newDraft(
     rate: '',
     charged: '',
     inGroupCurrency: { payers: false, shares: false },
-    repeat: { frequency: FREQUENCIES.find((known) => known === repeat) ?? 'never', endDate: null },
+    repeat: { frequency: repeat, endDate: null },
   };
 }
 

@@ -1,6 +1,7 @@
-import { readDecimal, type Reading } from '@/shared/decimal';
+import type { Reading } from '@/shared/decimal';
 import { LIMITS } from '@/shared/limits';
-import { convertMinor, RATE_DECIMALS, RATE_PATTERN } from '@/shared/money/convert';
+import { convertMinor, RATE_DECIMALS } from '@/shared/money/convert';
+import { readRate } from '@/shared/money/rate-text';
 
 import type { ExpenseDraft } from './draft';
 import { type Portions, type Problem, readMoney, readPortions } from './portions';
@@ -26,9 +27,8 @@ interface Conversion {
 }
 
 function convertAtRate(draft: ExpenseDraft, paidMinor: number | undefined, to: string): Conversion {
-  const { value: rate, problem } = readDecimal(draft.rate, RATE_DECIMALS);
-  if (problem || !RATE_PATTERN.test(rate))
-    return { problem: { code: problem ?? 'rateOutOfRange', params: { decimals: RATE_DECIMALS } } };
+  const { value: rate, problem } = readRate(draft.rate);
+  if (problem) return { problem: { code: problem, params: { decimals: RATE_DECIMALS } } };
   if (paidMinor === undefined) return { rate };
 
   const amountMinor = convertMinor(paidMinor, draft.currency, rate, to);

@@ -1,4 +1,4 @@
-import { type DecimalProblem, type Reading, readScaled, writeScaled } from '../decimal';
+import { type DecimalProblem, plainText, type Reading, readScaled, writeScaled } from '../decimal';
 import { LIMITS } from '../limits';
 import { digitsOf, isCurrency } from './currencies';
 
@@ -7,9 +7,21 @@ export type AmountProblem = DecimalProblem | 'amountZero' | 'amountTooLarge' | '
 /** The signs that people paste with an amount, and the currencies that each can stand for. */
 const CURRENCIES_OF_SIGN: [sign: RegExp, currencies: RegExp][] = [
   [/^(€|euros?)$/, /EUR/],
-  [/^us\$$/, /USD/],
-  [/^[a-z]{0,3}\$$/, /D$|ARS|BRL|CLP|COP|CUP|CVE|DOP|MOP|MXN|NIO|TOP|UYU|WST/],
-  [/^e?£$/, /P$/],
+  [/^(us\$|\$us)$/, /USD/],
+  [/^(au?\$|\$au)$/, /AUD/],
+  [/^(ca\$|\$ca)$/, /CAD/],
+  [/^c\$$/, /CAD|NIO/],
+  [/^hk\$$/, /HKD/],
+  [/^mx\$$/, /MXN/],
+  [/^nt\$$/, /TWD/],
+  [/^nz\$$/, /NZD/],
+  [/^r\$$/, /BRL/],
+  [/^rd\$$/, /DOP/],
+  [/^s\$$/, /SGD/],
+  // Most codes that end in D are dollars. Dinars, dirhams, the dalasi and the dong are not.
+  [/^\$$/, /^(?!AE|AM|BH|DZ|GM|IQ|JO|KW|LY|MA|MK|RS|TN|VN)..D|ARS|CLP|COP|CUP|DOP|MXN|UYU/],
+  [/^£$/, /GBP|EGP|FKP|GIP|SHP|SSP|SYP/],
+  [/^e£$/, /EGP/],
   [/^((jp|cn)?¥|円|元)$/, /JPY|CNY|TWD|HKD/],
   [/^(₩|원)$/, /K[RP]W/],
   [/^(₹|rs\.?)$/, /INR|PKR|LKR|NPR|MUR|SCR/],
@@ -42,7 +54,7 @@ export function readAmount(
   currency: string,
   { allowZero = false } = {},
 ): Reading<number, AmountProblem> {
-  const text = typed.normalize('NFKC').trim().toLowerCase();
+  const text = plainText(typed).toLowerCase();
   const sign = (DOTTED_SIGN.exec(text) ?? SIGN_AT_AN_END.exec(text))?.[0] ?? '';
   if (sign && sign.toUpperCase() !== currency) {
     const meanings = CURRENCIES_OF_SIGN.find(([pattern]) => pattern.test(sign))?.[1];
