@@ -7,6 +7,7 @@ const UNTRANSPILED = [
   '@shopify/flash-list',
   'standard-navigation',
   'uuid',
+  'country-to-currency',
   'color',
 ];
 
