@@ -5,8 +5,6 @@ import type { Services } from './services';
 import { Replica } from './sync/replica';
 import { Watched } from './watched';
 
-const SIGN_OUT_WAIT_MS = 3000;
-
 export interface Account extends SignIn {
   replica: Replica;
 }
@@ -51,10 +49,8 @@ export class Session {
 
   /** Works with no signal too. The server's side of the sign-in then lapses by itself. */
   async signOut(): Promise<void> {
-    await this.account
-      .get()
-      ?.replica.api.call({ method: 'POST', path: '/auth/sign-out', timeoutMs: SIGN_OUT_WAIT_MS })
-      .catch(() => undefined);
+    const api = this.account.get()?.replica.api;
+    api?.post('/auth/sign-out').catch(() => undefined);
     await this.forget();
   }
 

@@ -45,8 +45,8 @@ export function ProfileScreen(): ReactNode {
           {email !== null && (
             <Item
               leading={<IconDisc name="mail-outline" />}
-              title={email}
-              subtitle={t('profile.emailHint')}
+              title={t('profile.email')}
+              subtitle={email}
             />
           )}
           <Item

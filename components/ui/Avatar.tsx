@@ -18,10 +18,13 @@ interface Props {
   size?: number;
 }
 
+const TEAL = 1;
+/** Skips the bracket or quote in a name such as "Sam (work)". */
+const WORD = /[^\s(["“]\S*/g;
+
 function initialsOf(name: string): string {
-  return name
-    .trim()
-    .split(/\s+/, 2)
+  return (name.match(WORD) ?? [])
+    .slice(0, 2)
     .map(([letter]) => letter)
     .join('')
     .toUpperCase();
@@ -47,7 +50,7 @@ const Photo = memo(function Photo({ path }: { path: string }): ReactNode {
 });
 
 /** Always shown beside the name, so screen readers skip it. */
-export function Avatar({ name, colorIndex = 0, avatarUrl, muted, size = 40 }: Props): ReactNode {
+export function Avatar({ name, colorIndex = TEAL, avatarUrl, muted, size = 40 }: Props): ReactNode {
   const { colors, seriesColor } = useTheme();
   const backgroundColor = muted ? colors.muted : seriesColor(colorIndex);
   return (
