@@ -40,6 +40,18 @@ test('acceptance check 5: a tick shows on a second device, with the checker’s 
     await expect(text(anaPage, 'Checked by Ben')).toBeVisible();
     await expect.poll(() => namesInOrder(ana)).toEqual(['Bread']);
   });
+
+  await test.step('checked items become an expense', async () => {
+    await expect(button(benPage, 'Checked (1)')).toBeVisible();
+    await button(benPage, 'Add as an expense').click();
+    await field(benPage, 'Amount').fill('4,20');
+    await button(benPage, 'Save').click();
+    await expect
+      .poll(() => ana.list('expenses'))
+      .toMatchObject([
+        { title: 'Groceries', category: 'groceries', note: 'Bread', amountMinor: 420 },
+      ]);
+  });
 });
 
 test('acceptance check 6: an item added in airplane mode is pending, then syncs', async ({
