@@ -1,9 +1,31 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function PlaceField(_props: {
+import { PickerField } from '@/components/ui/PickerField';
+import { useRecord } from '@/hooks/useRecords';
+
+import { PlacePicker } from './PlacePicker';
+
+interface Props {
   label: string;
   value: string | null | undefined;
   onChange(placeId: string | null): void;
-}): ReactNode {
-  return null;
+}
+
+export function PlaceField({ label, value, onChange }: Props): ReactNode {
+  const { t } = useTranslation('map');
+  const place = useRecord('places', value).record;
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <PickerField
+        label={label}
+        icon="location-outline"
+        text={place?.name ?? t('noPlace')}
+        onPress={() => setOpen(true)}
+        onClear={place && (() => onChange(null))}
+      />
+      <PlacePicker visible={open} title={label} onPick={onChange} onClose={() => setOpen(false)} />
+    </>
+  );
 }

@@ -21,17 +21,12 @@ export interface Scene {
   colors: MapColors;
 }
 
-/** What the map should bring into view. With no positions and no centre, that is the world. */
-export interface Framing {
-  positions: Position[];
-  centre?: Position;
-}
+/** What the map keeps in view until the user moves it. `aroundMe` is every pin, centred on me. */
+export type Focus = Position | 'pins' | 'aroundMe';
 
 /** From the app to the map page. */
 export type Command =
-  | { type: 'scene'; scene: Scene }
-  | { type: 'frame'; framing: Framing }
-  | { type: 'zoom'; by: number };
+  { type: 'scene'; scene: Scene } | { type: 'focus'; focus: Focus } | { type: 'zoom'; by: number };
 
 /** Pixels from the map's top left corner. */
 export interface Point {

@@ -2,7 +2,7 @@
 import { control, latLngBounds, map as createMap } from 'leaflet';
 
 import { nearLongitude, unbroken } from '../longitudes';
-import type { Command, Framing, Report, Scene } from '../messages';
+import type { Command, Focus, Report, Scene } from '../messages';
 import { unpackTowns } from '../towns';
 import { Markers } from './markers';
 import { Basemap, MAX_ZOOM } from './tiles';
@@ -33,6 +33,7 @@ const map = createMap('map', {
   fadeAnimation: false,
   zoomControl: false,
   attributionControl: false,
+  trackResize: false,
   // iOS sends no event for a long press, and Leaflet makes up for that only in Safari itself.
   tapHold: /iPhone|iPad|Macintosh/.test(navigator.userAgent),
 });
@@ -44,7 +45,7 @@ const markers = new Markers(map, unpackTowns(embedded('towns')), (id) =>
 let basemap: Basemap | undefined;
 let scene: Scene | undefined;
 /** Kept until the user moves the map, since a hidden or resized map has to be framed again. */
-let framing: Framing | undefined;
+let focus: Focus | undefined;
 
 function reportRoute(): void {
   if (!scene?.route.length) return;
@@ -61,13 +62,15 @@ function show(next: Scene): void {
     document.body.style.setProperty(`--${name}`, color);
   basemap ??= new Basemap(embedded('shapes'), next.colors).addTo(map);
   basemap.recolor(next.colors);
+  frame();
   markers.draw(next);
   reportRoute();
 }
 
 function frame(): void {
-  if (!framing || map.getSize().y === 0) return;
-  const { centre, positions } = framing;
+  if (!focus || !scene || map.getSize().y === 0) return;
+  const centre = focus === 'aroundMe' ? scene.me : null;
+  const positions = typeof focus === 'string' ? scene.pins : [focus];
   const all = centre ? [centre, ...positions] : positions;
   const [first] = all;
   if (!first) return;
@@ -84,17 +87,22 @@ function frame(): void {
 
 function obey(command: Command): void {
   if (command.type === 'scene') return show(command.scene);
-  framing = command.type === 'frame' ? command.framing : undefined;
+  focus = command.type === 'focus' ? command.focus : undefined;
   if (command.type === 'zoom') map.setZoom(map.getZoom() + command.by);
   else frame();
 }
 
 map.on('move', reportRoute);
 map.on('moveend', () => scene && markers.draw(scene));
-map.on('resize', frame);
 map.on('contextmenu', ({ latlng }) => report({ type: 'hold', position: latlng.wrap() }));
 for (const gesture of ['pointerdown', 'wheel', 'keydown'])
-  window.addEventListener(gesture, () => (framing = undefined), { capture: true });
+  window.addEventListener(gesture, () => (focus = undefined), { capture: true });
+
+// A frame can start with no size and get one with no resize event, which Leaflet would wait for.
+new ResizeObserver(() => {
+  map.invalidateSize();
+  frame();
+}).observe(map.getContainer());
 
 // Android sends its messages to the document, which the window hears only while capturing.
 window.addEventListener(

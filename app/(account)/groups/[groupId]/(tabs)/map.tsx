@@ -1,1 +1,1 @@
-export { default } from '@/app/+not-found';
+export { MapScreen as default } from '@/components/map/MapScreen';

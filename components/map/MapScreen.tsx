@@ -1,0 +1,159 @@
+import { router } from 'expo-router';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { ToolScreen } from '@/components/group/GroupScreen';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconDisc } from '@/components/ui/Icon';
+import { Item } from '@/components/ui/Item';
+import { List } from '@/components/ui/List';
+import { SPACE } from '@/constants/layout';
+import { useGroup } from '@/context/GroupContext';
+import { useAction } from '@/hooks/useAction';
+import { useRecords } from '@/hooks/useRecords';
+import { formatCoordinates } from '@/lib/map/coordinates';
+import type { Focus } from '@/lib/map/messages';
+import { askForPosition, positionIfPermitted } from '@/lib/map/my-position';
+import { searchPlaces } from '@/shared/place-search';
+import type { Position } from '@/shared/records/kinds/places';
+
+import { MapView } from './MapView';
+import { SearchOverMap } from './SearchOverMap';
+import type { Spot } from './spot';
+import { SpotCard } from './SpotCard';
+import { SpotItem } from './SpotItem';
+
+function PlaceList({ onPick }: { onPick(spot: Spot): void }): ReactNode {
+  const { t } = useTranslation('map');
+  const { records, load } = useRecords('places');
+  const places = useMemo(() => searchPlaces(records, ''), [records]);
+  return (
+    <List
+      bare
+      load={load}
+      items={places}
+      renderItem={(place) => (
+        <Card style={styles.place} onPress={() => onPick(place)}>
+          <SpotItem spot={place} />
+        </Card>
+      )}
+      footer={
+        places.length === 0 ? (
+          <Card>
+            <Item
+              leading={<IconDisc name="location-outline" />}
+              title={t('emptyTitle')}
+              subtitle={t('emptyHint')}
+            />
+          </Card>
+        ) : null
+      }
+    />
+  );
+}
+
+function Selection({ spot, onClose }: { spot: Spot; onClose(): void }): ReactNode {
+  const { t } = useTranslation('map');
+  const { href } = useGroup();
+  const edit = (): void => router.push(href('map/edit', { id: spot.id }));
+
+  function save(): void {
+    const name = spot.unsaved === 'town' ? spot.name : '';
+    router.push(
+      href('map/edit', { at: formatCoordinates(spot), name, address: spot.address ?? '' }),
+    );
+    onClose();
+  }
+
+  const action = spot.unsaved
+    ? { label: t('savePlace'), onPress: save }
+    : { label: t('editTitle'), onPress: edit };
+  return (
+    <ScrollView contentContainerStyle={styles.selection}>
+      <SpotCard spot={spot} action={action} onClose={onClose} />
+    </ScrollView>
+  );
+}
+
+export function MapScreen(): ReactNode {
+  const { t } = useTranslation('map');
+  const { href } = useGroup();
+  const { records, byId } = useRecords('places');
+  const [focus, setFocus] = useState<Focus>('aroundMe');
+  const [me, setMe] = useState<Position | null>(null);
+  const [picked, setPicked] = useState<Spot>();
+  const stored = picked && byId.get(picked.id);
+  const selected = stored?.deleted ? undefined : (stored ?? picked);
+  const spots = useMemo(
+    () => (picked && !stored ? [...records, picked] : records),
+    [records, picked, stored],
+  );
+
+  useEffect(() => void positionIfPermitted().then(setMe), []);
+  const locate = useAction(async () => {
+    const position = await askForPosition();
+    setMe(position);
+    if (position) setFocus(position);
+  });
+
+  function goTo(spot: Spot): void {
+    setPicked(spot);
+    setFocus({ lat: spot.lat, lng: spot.lng });
+  }
+
+  return (
+    <ToolScreen
+      tool="map"
+      add={{ label: t('add'), onPress: () => router.push(href('map/edit')) }}
+      actions={
+        <Button
+          label={t('itinerary.title')}
+          icon="trail-sign-outline"
+          look="plain"
+          compact
+          style={styles.itinerary}
+          onPress={() => router.push(href('map/itinerary'))}
+        />
+      }
+    >
+      <View style={styles.body}>
+        <SearchOverMap ground="page" onPick={goTo}>
+          <MapView
+            style={styles.map}
+            spots={spots}
+            selectedId={selected?.id}
+            me={me}
+            focus={focus}
+            onSelect={(id) => setPicked(byId.get(id) ?? picked)}
+            onHold={(position) =>
+              router.push(href('map/edit', { at: formatCoordinates(position) }))
+            }
+            onLocate={locate.run}
+          />
+          <View style={styles.below}>
+            {selected ? (
+              <Selection spot={selected} onClose={() => setPicked(undefined)} />
+            ) : (
+              <PlaceList onPick={goTo} />
+            )}
+          </View>
+        </SearchOverMap>
+      </View>
+    </ToolScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.tight },
+  itinerary: { marginEnd: -SPACE.between },
+  map: { flex: 3 },
+  below: { flex: 2 },
+  place: {
+    paddingVertical: SPACE.small,
+    paddingHorizontal: SPACE.between,
+    marginBottom: SPACE.tight,
+  },
+  selection: { paddingVertical: SPACE.small },
+});

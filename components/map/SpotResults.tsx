@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { List } from '@/components/ui/List';
+import { Notice } from '@/components/ui/Notice';
+
+import type { Spot } from './spot';
+import { SpotItem } from './SpotItem';
+import { useSpotSearch } from './useSpotSearch';
+
+export function SpotResults({
+  query,
+  onPick,
+}: {
+  query: string;
+  onPick(spot: Spot): void;
+}): ReactNode {
+  const { t } = useTranslation('map');
+  const { spots, load, townsMissing } = useSpotSearch(query);
+  return (
+    <List
+      bare
+      load={load}
+      items={spots}
+      renderItem={(spot) => <SpotItem spot={spot} onPress={() => onPick(spot)} />}
+      header={townsMissing ? <Notice message={t('townsMissing')} /> : null}
+      empty={
+        query.trim()
+          ? { icon: 'search', title: t('noResultsTitle'), hint: t('noResultsHint') }
+          : { icon: 'location-outline', title: t('emptyTitle'), hint: t('pickerEmptyHint') }
+      }
+    />
+  );
+}
