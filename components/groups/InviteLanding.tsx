@@ -1,5 +1,5 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { useAccountIfSignedIn } from '@/context/SessionContext';
@@ -10,17 +10,18 @@ import { showError, showToast } from '@/lib/toast';
 import { joinHref } from './hrefs';
 
 /** Where an invite link lands. It leads to Join, by way of signing in where that is needed. */
-export function InviteLanding(): ReactNode {
+export function InviteLanding(): null {
   const { code } = useLocalSearchParams<{ code: string }>();
   const { storage } = useServices();
   const canJoin = Boolean(useAccountIfSignedIn()?.user.displayName);
 
   useEffect(() => {
-    if (canJoin) return;
+    // The link may have opened above a running app, which must not be stacked twice.
+    if (canJoin) return router.dismissTo(joinHref(code));
     void keepInvite(storage, code)
       .then(() => showToast(i18n.t('groups:join.signInFirst')), showError)
       .then(() => router.dismissTo('/sign-in'));
   }, [canJoin, storage, code]);
 
-  return canJoin && <Redirect href={joinHref(code)} />;
+  return null;
 }
