@@ -10,6 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { PickerField } from '@/components/ui/PickerField';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
+import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useGroup } from '@/context/GroupContext';
 import type { ImportedPerson } from '@/shared/transfer/import';
@@ -37,6 +38,7 @@ function PersonCard({ person, memberId, onMatch, waitingText }: PersonProps): Re
   const { t } = useTranslation('transfer');
   const { group, activeMembers, myId, nameOrYou } = useGroup();
   const [isPicking, setPicking] = useState(false);
+  const isMe = memberId === myId;
   const question = t('people.question', { name: person.name });
 
   const choiceOf = (id: string | null): { trailing: ReactNode; onPress(): void } => ({
@@ -49,33 +51,43 @@ function PersonCard({ person, memberId, onMatch, waitingText }: PersonProps): Re
 
   return (
     <Card testID="import-person">
-      <Item
-        title={person.name}
-        trailing={
-          person.balanceMinor === null ? (
-            <Text variant="meta" color="muted">
-              {waitingText}
-            </Text>
-          ) : (
-            <BalanceWords
-              balanceMinor={person.balanceMinor}
-              currency={group.currency}
-              whose={memberId === myId ? 'mine' : 'theirs'}
-            />
-          )
-        }
-      >
+      <Column gap="hair">
+        <Item
+          title={person.name}
+          trailing={
+            person.balanceMinor === null ? (
+              <Text variant="meta" color="muted">
+                {waitingText}
+              </Text>
+            ) : (
+              <BalanceWords
+                balanceMinor={person.balanceMinor}
+                currency={group.currency}
+                whose={isMe ? 'mine' : 'theirs'}
+              />
+            )
+          }
+        />
         {Object.entries(person.totals).map(([currency, total]) => (
-          <Text key={currency} variant="meta" color="muted" figures>
-            {t('people.inFile', { amount: formatFileTotal(total, currency) })}
-          </Text>
+          <Row key={currency} spread wrap gap="tight">
+            <Text variant="meta" color="muted">
+              {t('people.inFile')}
+            </Text>
+            <Text variant="meta" color="muted" figures>
+              {formatFileTotal(total, currency)}
+            </Text>
+          </Row>
         ))}
-      </Item>
+      </Column>
       <PickerField
         label={question}
         hideLabel
         icon={memberId ? 'person-outline' : 'person-add-outline'}
-        text={memberId ? nameOrYou(memberId) : t('people.guest')}
+        text={
+          memberId
+            ? t(isMe ? 'people.isMe' : 'people.isMember', { name: nameOrYou(memberId) })
+            : t('people.guest')
+        }
         onPress={() => setPicking(true)}
       />
       {isPicking && (

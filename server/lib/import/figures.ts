@@ -7,7 +7,7 @@ export const FIGURE_DECIMALS = 4;
 const LONGEST_FIGURE = 30;
 const NEGATIVE = /^[-−–](.+)$|^(.+)[-−–]$|^\((.+)\)$/;
 const PLAIN_DECIMALS = /([.,])\d{1,2}(?![\d.,])/;
-const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}([.,])\d{3}$/;
+const THOUSANDS_OR_DECIMALS = /^[1-9]\d*([.,])\d{3}$/;
 
 /** Splitwise writes two decimals even in yen. */
 function decimalsIn(currency: string): number {
@@ -27,7 +27,7 @@ export function decimalMarkIn(cell: string): string | undefined {
 function withoutDoubt(digits: string, decimalMark: string | undefined): string {
   const mark = THOUSANDS_OR_DECIMALS.exec(digits)?.[1];
   if (!mark || !decimalMark) return digits;
-  return mark === decimalMark ? `${digits}0` : digits.replace(mark, '');
+  return mark === decimalMark ? `${digits}0` : digits.replace(mark, ' ');
 }
 
 /** Reads an amount as Splitwise or a spreadsheet writes it. Null if it is none. */

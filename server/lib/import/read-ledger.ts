@@ -4,16 +4,11 @@ import type { DateOrder, DateQuestion } from '@/shared/transfer/import';
 
 import { nearestCategory, type RowCategory } from './categories';
 import { dayIn, findDateOrder } from './dates';
-import { decimalMarkIn, readFigure, total, writeFigure } from './figures';
-import { cellAt, COLUMN, currencyIn, readTable, type Table, type TableRow } from './read-table';
+import { total, writeFigure } from './figures';
+import { figureAt, type Figures, findLayout, type Layout, readFigures } from './layout';
+import { cellAt, COLUMN, currencyIn, readTable, type TableRow } from './read-table';
 import { RowRefusal } from './row-refusal';
 import { cleanText, shortened } from './text';
-
-interface Figures {
-  currency: string;
-  /** What each person paid minus what they owe. They sum to zero. */
-  figures: bigint[];
-}
 
 export interface Entry extends Figures {
   row: number;
@@ -37,11 +32,6 @@ export interface FileLedger {
   ignoredColumns: string[];
 }
 
-interface Layout extends Table {
-  personColumns: number[];
-  decimalMark: string | undefined;
-}
-
 /** The guest who takes up what former members, who have no column, paid and owed. */
 const ADDED_GUEST = 'Someone else';
 const UNTITLED = 'Expense';
@@ -49,74 +39,6 @@ const UNTITLED = 'Expense';
 function requireRoomFor(peopleCount: number): void {
   if (peopleCount > LIMITS.peoplePerGroup)
     throw new Refusal('import_too_many_people', { limit: LIMITS.peoplePerGroup });
-}
-
-/** A column that someone added in a spreadsheet: it has text, and not one amount. */
-function isRemarks(rows: TableRow[], column: number): boolean {
-  const filled = rows.filter((row) => cellAt(row, column) !== '');
-  const holdsAmount = (row: TableRow): boolean =>
-    readFigure(cellAt(row, column), currencyIn(row) ?? '') !== null;
-  return filled.length > 0 && !filled.some(holdsAmount);
-}
-
-function findLayout(table: Table): Layout {
-  const { header, rows } = table;
-  requireRoomFor(header.length - COLUMN.firstPerson);
-  const personColumns = [...header.keys()]
-    .slice(COLUMN.firstPerson)
-    .filter((column) => header[column] && !isRemarks(rows, column));
-  const markIn = (row: TableRow): string | undefined =>
-    [COLUMN.cost, ...personColumns].map((at) => decimalMarkIn(cellAt(row, at))).find(Boolean);
-  const tellingRow = rows.find(markIn);
-  return { ...table, personColumns, decimalMark: tellingRow && markIn(tellingRow) };
-}
-
-function figureAt(layout: Layout, row: TableRow, column: number, currency: string): bigint {
-  const value = cellAt(row, column);
-  const figure = readFigure(value, currency, layout.decimalMark);
-  if (figure !== null) return figure;
-  if (value === '-' && isLastCell(layout, row, column))
-    throw new RowRefusal('import_cut_short', row.number);
-  throw new RowRefusal(value ? 'import_bad_amount' : 'import_empty_cell', row.number, {
-    column: layout.header[column] ?? '',
-    value,
-  });
-}
-
-function isLastCell({ rows, endsMidLine }: Table, row: TableRow, column: number): boolean {
-  return endsMidLine && row === rows.at(-1) && column === row.cells.length - 1;
-}
-
-/** Whether `cell` is the beginning of `whole`, as `-8.3` is of `-8.34`. */
-function isCutFrom(cell: string, whole: string): boolean {
-  return whole.replace('.', '').startsWith(cell.replace(/[^\d-]/g, ''));
-}
-
-/** The row's figures, followed by one for the added guest that brings them to zero. */
-function readFigures(layout: Layout, row: TableRow): Figures {
-  const currency = currencyIn(row);
-  if (!currency) {
-    const value = cellAt(row, COLUMN.currency);
-    throw new RowRefusal('import_bad_currency', row.number, { value });
-  }
-  const figures = layout.personColumns.map((column) =>
-    cellAt(row, column) ? figureAt(layout, row, column, currency) : 0n,
-  );
-  const missing = -total(figures);
-  if (missing !== 0n) {
-    // A cut or emptied cell must not pass for someone who has no column.
-    for (const [person, column] of layout.personColumns.entries()) {
-      const cell = cellAt(row, column);
-      const balancing = (): string => writeFigure((figures[person] ?? 0n) + missing, currency);
-      if (isLastCell(layout, row, column) && isCutFrom(cell, balancing()))
-        throw new RowRefusal('import_cut_short', row.number);
-      if (cell === '')
-        throw new RowRefusal('import_empty_cell', row.number, {
-          column: layout.header[column] ?? '',
-        });
-    }
-  }
-  return { currency, figures: [...figures, missing] };
 }
 
 function readEntry(layout: Layout, row: TableRow, dateOrder: DateOrder): Entry {
@@ -142,7 +64,9 @@ function readEntry(layout: Layout, row: TableRow, dateOrder: DateOrder): Entry {
 
 /** Its label is translated, so it is known by what it lacks. */
 function isTotalRow(row: TableRow): boolean {
-  return cellAt(row, COLUMN.category) === '' && cellAt(row, COLUMN.cost) === '';
+  return (
+    !cellAt(row, COLUMN.category) && !cellAt(row, COLUMN.cost) && currencyIn(row) !== undefined
+  );
 }
 
 function sumByCurrency(entries: readonly Entry[]): FileLedger['sums'] {
@@ -174,18 +98,19 @@ function checkTotalRow(layout: Layout, row: TableRow, sums: FileLedger['sums']):
 
 /** Reads a Splitwise CSV and checks it against its own totals, or throws a `Refusal`. */
 export function readLedger(bytes: Uint8Array, chosenOrder: DateOrder = 'dayFirst'): FileLedger {
-  const layout = findLayout(readTable(bytes));
-  const { header, rows, personColumns } = layout;
-  if (personColumns.length === 0) throw new Refusal('import_not_ledger');
+  const table = readTable(bytes);
+  requireRoomFor(table.header.length - COLUMN.firstPerson);
+  const layout = findLayout(table);
+  const { header, rows } = layout;
+  const headingOf = (column: number): string =>
+    shortened(cleanText(header[column] ?? '') || ADDED_GUEST, LIMITS.personNameLength);
 
   const { order = chosenOrder, question = null } = findDateOrder(rows);
   const entries = rows
     .filter((row) => !isTotalRow(row))
     .map((row) => readEntry(layout, row, order));
 
-  const names = personColumns.map((column) =>
-    shortened(cleanText(header[column] ?? '') || ADDED_GUEST, LIMITS.personNameLength),
-  );
+  const names = layout.personColumns.map(headingOf);
   if (entries.some(({ isUnbalanced }) => isUnbalanced)) requireRoomFor(names.push(ADDED_GUEST));
   else for (const { figures } of entries) figures.pop();
 
@@ -198,8 +123,6 @@ export function readLedger(bytes: Uint8Array, chosenOrder: DateOrder = 'dayFirst
     sums,
     hasTotals: totalRows.length > 0,
     dateQuestion: question,
-    ignoredColumns: header
-      .filter((name, at) => name && at >= COLUMN.firstPerson && !personColumns.includes(at))
-      .map((name) => shortened(name, LIMITS.personNameLength)),
+    ignoredColumns: layout.remarkColumns.map(headingOf),
   };
 }

@@ -23,15 +23,16 @@ export interface Table {
 
 const DELIMITERS = [', ', ',', ';', '\t'];
 const OPENING_LENGTH = 64 * 1024;
-// Both kinds at their limit, with a blank line after each, and room to spare.
-const MOST_LINES = 5 * LIMITS.recordsPerKind;
+// Expenses and repayments both at their limit, with room for notes, the header and totals.
+const MOST_ROWS = 2 * LIMITS.recordsPerKind + 500;
+const MOST_LINES = 3 * MOST_ROWS;
 
 export function cellAt({ cells }: TableRow, column: number): string {
   return cells[column] ?? '';
 }
 
 export function currencyIn(row: TableRow): string | undefined {
-  const code = cellAt(row, COLUMN.currency).normalize('NFKC').toUpperCase();
+  const code = cellAt(row, COLUMN.currency).toUpperCase();
   return FILE_CURRENCY.test(code) ? code : undefined;
 }
 
@@ -59,7 +60,7 @@ function splitRows(text: string, delimiter: string): { rows: TableRow[]; fault?:
         const isCut = error.code === 'MissingQuotes' && !cells.at(-1)?.includes('\n');
         fault = new RowRefusal(isCut ? 'import_cut_short' : 'import_bad_quote', number);
       }
-      if (number > MOST_LINES)
+      if (rows.length > MOST_ROWS || number > MOST_LINES)
         fault = new Refusal('import_too_many_rows', { limit: LIMITS.recordsPerKind });
       if (fault) parser.abort();
     },

@@ -2,12 +2,7 @@ import { unguardFormula } from '@/shared/transfer/formula-guard';
 
 /** A title or a name as one line that can be stored. */
 export function cleanText(cell: string): string {
-  return unguardFormula(
-    cell
-      .normalize()
-      .replace(/\p{Cc}+/gu, ' ')
-      .trim(),
-  );
+  return unguardFormula(cell.replace(/\p{Cc}+/gu, ' ').trim());
 }
 
 export function shortened(text: string, length: number): string {
