@@ -4,6 +4,7 @@ const UNTRANSPILED = [
   '@react-native',
   'expo',
   '@expo',
+  '@notifee',
   '@shopify/flash-list',
   'standard-navigation',
   'uuid',

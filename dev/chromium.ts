@@ -1,7 +1,9 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import type { LaunchOptions } from '@playwright/test';
+import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
+
+import type { SignIn } from '@/shared/users';
 
 export const PHONE = {
   viewport: { width: 390, height: 844 },
@@ -19,4 +21,13 @@ export function chromiumLaunchOptions(): LaunchOptions {
   const executablePath = process.env.CHROMIUM_PATH ?? onPath.find((file) => existsSync(file));
   if (!executablePath) throw new Error('Chromium is not on the PATH. Set CHROMIUM_PATH to it.');
   return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+}
+
+/** A browser's stored state once `signIn` has happened at `origin`. */
+export function signedInState(
+  origin: string,
+  { token, user }: SignIn,
+): BrowserContextOptions['storageState'] {
+  const localStorage = [{ name: 'tallyfolk.sign-in', value: JSON.stringify({ token, user }) }];
+  return { cookies: [], origins: [{ origin, localStorage }] };
 }

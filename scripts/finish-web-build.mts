@@ -13,7 +13,7 @@ await generateSW({
   globDirectory: WEB_BUILD,
   globPatterns: ['index.html', '_expo/**/*.js', 'assets/**/{Inter_,Ionicons,mark}*'],
   // The map's data is fetched, and then kept, only once the map is opened.
-  globIgnores: ['**/*.generated-*'],
+  globIgnores: ['**/{page,towns}-*.js'],
   dontCacheBustURLsMatching: /[0-9a-f]{32}/,
   maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
   navigateFallback: '/index.html',

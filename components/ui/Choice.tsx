@@ -14,7 +14,7 @@ import { Touchable } from './Touchable';
 interface Props<Value extends string> extends FieldProps {
   options: readonly { value: Value; label: string; icon?: IconName }[];
   value: Value | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   disabled?: boolean;
 }
 

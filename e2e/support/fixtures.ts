@@ -7,6 +7,7 @@ import {
   type Page,
 } from '@playwright/test';
 
+import { signedInState } from '@/dev/chromium';
 import type { Person, Seat } from '@/dev/person';
 import type { NewGroup } from '@/shared/groups';
 import { formGroup } from '@/test/support/groups';
@@ -33,17 +34,9 @@ export const test = base.extend<Fixtures>({
     const contexts: BrowserContext[] = [];
     const faults: string[] = [];
     await provide(async (person, path = '/', { baseURL = serverUrl, ...options } = {}) => {
-      const localStorage = person
-        ? [
-            {
-              name: 'tallyfolk.sign-in',
-              value: JSON.stringify({ token: person.token, user: person.user }),
-            },
-          ]
-        : [];
       const context = await browser.newContext({
         baseURL,
-        storageState: { cookies: [], origins: [{ origin: baseURL, localStorage }] },
+        storageState: person ? signedInState(baseURL, person) : undefined,
         ...options,
       });
       contexts.push(context);
