@@ -71,7 +71,7 @@ CREATE TABLE "answers" (
 	"deleted" boolean NOT NULL,
 	"request_id" uuid NOT NULL,
 	"document_id" uuid,
-	CONSTRAINT "answers_id_group_id_pk" PRIMARY KEY("id","group_id")
+	CONSTRAINT "answers_group_id_id_pk" PRIMARY KEY("group_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "asked_members" (
@@ -93,7 +93,7 @@ CREATE TABLE "document_requests" (
 	"updated_by" uuid NOT NULL,
 	"deleted" boolean NOT NULL,
 	"title" text NOT NULL,
-	CONSTRAINT "document_requests_id_group_id_pk" PRIMARY KEY("id","group_id")
+	CONSTRAINT "document_requests_group_id_id_pk" PRIMARY KEY("group_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "documents" (
@@ -114,7 +114,7 @@ CREATE TABLE "documents" (
 	"mime" text NOT NULL,
 	"size_bytes" integer NOT NULL,
 	"uploaded_by" uuid NOT NULL,
-	CONSTRAINT "documents_id_group_id_pk" PRIMARY KEY("id","group_id")
+	CONSTRAINT "documents_group_id_id_pk" PRIMARY KEY("group_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "applied_writes" (
@@ -214,7 +214,7 @@ CREATE TABLE "expenses" (
 	"note" text,
 	"date" date NOT NULL,
 	"schedule_id" uuid,
-	CONSTRAINT "expenses_id_group_id_pk" PRIMARY KEY("id","group_id")
+	CONSTRAINT "expenses_group_id_id_pk" PRIMARY KEY("group_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "repayments" (
@@ -232,7 +232,7 @@ CREATE TABLE "repayments" (
 	"amount_minor" integer NOT NULL,
 	"currency" text NOT NULL,
 	"date" date NOT NULL,
-	CONSTRAINT "repayments_id_group_id_pk" PRIMARY KEY("id","group_id")
+	CONSTRAINT "repayments_group_id_id_pk" PRIMARY KEY("group_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "schedule_payers" (
@@ -278,7 +278,7 @@ CREATE TABLE "schedules" (
 	"posted_through" date,
 	"next_date" date,
 	"paused" boolean NOT NULL,
-	CONSTRAINT "schedules_id_group_id_pk" PRIMARY KEY("id","group_id")
+	CONSTRAINT "schedules_group_id_id_pk" PRIMARY KEY("group_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "places" (
@@ -297,7 +297,7 @@ CREATE TABLE "places" (
 	"address" text,
 	"category" text NOT NULL,
 	"note" text,
-	CONSTRAINT "places_id_group_id_pk" PRIMARY KEY("id","group_id")
+	CONSTRAINT "places_group_id_id_pk" PRIMARY KEY("group_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "events" (
@@ -316,7 +316,7 @@ CREATE TABLE "events" (
 	"all_day" boolean NOT NULL,
 	"place_id" uuid,
 	"notes" text,
-	CONSTRAINT "events_id_group_id_pk" PRIMARY KEY("id","group_id")
+	CONSTRAINT "events_group_id_id_pk" PRIMARY KEY("group_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "notes" (
@@ -331,7 +331,7 @@ CREATE TABLE "notes" (
 	"deleted" boolean NOT NULL,
 	"title" text NOT NULL,
 	"body" text NOT NULL,
-	CONSTRAINT "notes_id_group_id_pk" PRIMARY KEY("id","group_id")
+	CONSTRAINT "notes_group_id_id_pk" PRIMARY KEY("group_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "polls" (
@@ -349,7 +349,7 @@ CREATE TABLE "polls" (
 	"multi" boolean NOT NULL,
 	"closes_at" timestamp (3) with time zone,
 	"status" text NOT NULL,
-	CONSTRAINT "polls_id_group_id_pk" PRIMARY KEY("id","group_id")
+	CONSTRAINT "polls_group_id_id_pk" PRIMARY KEY("group_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "shopping_items" (
@@ -370,7 +370,7 @@ CREATE TABLE "shopping_items" (
 	"checked" boolean NOT NULL,
 	"checked_by" uuid,
 	"checked_at" timestamp (3) with time zone,
-	CONSTRAINT "shopping_items_id_group_id_pk" PRIMARY KEY("id","group_id")
+	CONSTRAINT "shopping_items_group_id_id_pk" PRIMARY KEY("group_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "stops" (
@@ -386,7 +386,7 @@ CREATE TABLE "stops" (
 	"event_id" uuid,
 	"place_id" uuid NOT NULL,
 	"order" bigint NOT NULL,
-	CONSTRAINT "stops_id_group_id_pk" PRIMARY KEY("id","group_id")
+	CONSTRAINT "stops_group_id_id_pk" PRIMARY KEY("group_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "tasks" (
@@ -405,7 +405,7 @@ CREATE TABLE "tasks" (
 	"due" date,
 	"done" boolean NOT NULL,
 	"done_at" timestamp (3) with time zone,
-	CONSTRAINT "tasks_id_group_id_pk" PRIMARY KEY("id","group_id")
+	CONSTRAINT "tasks_group_id_id_pk" PRIMARY KEY("group_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "votes" (
@@ -420,7 +420,7 @@ CREATE TABLE "votes" (
 	"deleted" boolean NOT NULL,
 	"poll_id" uuid NOT NULL,
 	"option_ids" jsonb NOT NULL,
-	CONSTRAINT "votes_id_group_id_pk" PRIMARY KEY("id","group_id")
+	CONSTRAINT "votes_group_id_id_pk" PRIMARY KEY("group_id","id")
 );
 --> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -487,20 +487,20 @@ ALTER TABLE "votes" ADD CONSTRAINT "votes_poll_id_fk" FOREIGN KEY ("group_id","p
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "purchases_user_id_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "answers_group_id_revision_index" ON "answers" USING btree ("group_id","revision");--> statement-breakpoint
-CREATE UNIQUE INDEX "document_requests_group_id_revision_index" ON "document_requests" USING btree ("group_id","revision");--> statement-breakpoint
-CREATE UNIQUE INDEX "documents_group_id_revision_index" ON "documents" USING btree ("group_id","revision");--> statement-breakpoint
+CREATE UNIQUE INDEX "answers_group_id_revision_index" ON "answers" USING btree ("group_id","revision") WHERE "answers"."revision" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "document_requests_group_id_revision_index" ON "document_requests" USING btree ("group_id","revision") WHERE "document_requests"."revision" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "documents_group_id_revision_index" ON "documents" USING btree ("group_id","revision") WHERE "documents"."revision" is not null;--> statement-breakpoint
 CREATE INDEX "documents_expense_id_index" ON "documents" USING btree ("expense_id");--> statement-breakpoint
 CREATE INDEX "activity_subject_id_index" ON "activity" USING btree ("subject_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "expenses_group_id_revision_index" ON "expenses" USING btree ("group_id","revision");--> statement-breakpoint
-CREATE UNIQUE INDEX "repayments_group_id_revision_index" ON "repayments" USING btree ("group_id","revision");--> statement-breakpoint
-CREATE UNIQUE INDEX "schedules_group_id_revision_index" ON "schedules" USING btree ("group_id","revision");--> statement-breakpoint
+CREATE UNIQUE INDEX "expenses_group_id_revision_index" ON "expenses" USING btree ("group_id","revision") WHERE "expenses"."revision" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "repayments_group_id_revision_index" ON "repayments" USING btree ("group_id","revision") WHERE "repayments"."revision" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "schedules_group_id_revision_index" ON "schedules" USING btree ("group_id","revision") WHERE "schedules"."revision" is not null;--> statement-breakpoint
 CREATE INDEX "schedules_next_date_index" ON "schedules" USING btree ("next_date") WHERE not deleted and not paused;--> statement-breakpoint
-CREATE UNIQUE INDEX "places_group_id_revision_index" ON "places" USING btree ("group_id","revision");--> statement-breakpoint
-CREATE UNIQUE INDEX "events_group_id_revision_index" ON "events" USING btree ("group_id","revision");--> statement-breakpoint
-CREATE UNIQUE INDEX "notes_group_id_revision_index" ON "notes" USING btree ("group_id","revision");--> statement-breakpoint
-CREATE UNIQUE INDEX "polls_group_id_revision_index" ON "polls" USING btree ("group_id","revision");--> statement-breakpoint
-CREATE UNIQUE INDEX "shopping_items_group_id_revision_index" ON "shopping_items" USING btree ("group_id","revision");--> statement-breakpoint
-CREATE UNIQUE INDEX "stops_group_id_revision_index" ON "stops" USING btree ("group_id","revision");--> statement-breakpoint
-CREATE UNIQUE INDEX "tasks_group_id_revision_index" ON "tasks" USING btree ("group_id","revision");--> statement-breakpoint
-CREATE UNIQUE INDEX "votes_group_id_revision_index" ON "votes" USING btree ("group_id","revision");
+CREATE UNIQUE INDEX "places_group_id_revision_index" ON "places" USING btree ("group_id","revision") WHERE "places"."revision" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "events_group_id_revision_index" ON "events" USING btree ("group_id","revision") WHERE "events"."revision" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "notes_group_id_revision_index" ON "notes" USING btree ("group_id","revision") WHERE "notes"."revision" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "polls_group_id_revision_index" ON "polls" USING btree ("group_id","revision") WHERE "polls"."revision" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "shopping_items_group_id_revision_index" ON "shopping_items" USING btree ("group_id","revision") WHERE "shopping_items"."revision" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "stops_group_id_revision_index" ON "stops" USING btree ("group_id","revision") WHERE "stops"."revision" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "tasks_group_id_revision_index" ON "tasks" USING btree ("group_id","revision") WHERE "tasks"."revision" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "votes_group_id_revision_index" ON "votes" USING btree ("group_id","revision") WHERE "votes"."revision" is not null;

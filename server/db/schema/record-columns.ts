@@ -1,4 +1,4 @@
-import { getTableName } from 'drizzle-orm';
+import { getTableName, isNotNull } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import {
   type AnyPgColumn,
@@ -59,9 +59,10 @@ export function recordKeys(
   table: Columns<'groupId' | 'id' | 'revision' | 'createdBy' | 'updatedBy'>,
 ): PgTableExtraConfigValue[] {
   return [
-    // The id leads so that a look-up by id can never be planned over the revision index.
-    primaryKey({ columns: [table.id, table.groupId] }),
-    uniqueIndex().on(table.groupId, table.revision),
+    primaryKey({ columns: [table.groupId, table.id] }),
+    // The condition always holds. It keeps the planner from reading a whole group through this
+    // index to find one id, which looks just as cheap while groups are small.
+    uniqueIndex().on(table.groupId, table.revision).where(isNotNull(table.revision)),
     sameGroup(table, table.createdBy, memberships),
     sameGroup(table, table.updatedBy, memberships),
   ];
