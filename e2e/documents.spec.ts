@@ -16,6 +16,14 @@ async function expectPicture(page: Page, title: string) {
   await expect(page.getByAltText(`Preview of ${title}`)).toHaveJSProperty('naturalWidth', 1);
 }
 
+const countKeptFiles = (page: Page) =>
+  page.evaluate(async () => {
+    const settled = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await settled(indexedDB.open('tallyfolk-files'));
+    return settled(database.transaction('files').objectStore('files').count());
+  });
+
 test('acceptance check 7: an excluded member starts unticked, can be ticked, and answers', async ({
   formGroup,
   openApp,
@@ -96,14 +104,14 @@ test('a ticket chosen offline survives a restart, reaches a second member and re
 
   await button(page, 'Event: No event').click();
   await button(page, /Flight to Lisbon/).click();
-  await page.route('**/api/**', (route) => route.abort());
+  await page.context().setOffline(true);
   await chooseFile(page, 'Boarding pass.png', 'image/png', PNG);
   await page.getByRole('radio', { name: 'Ticket' }).click();
   await button(page, 'Save').click();
   await button(page, /Boarding pass.*Pending/).click();
   await expectPicture(page, 'Boarding pass');
   await page.goto('about:blank');
-  await page.unrouteAll();
+  await page.context().setOffline(false);
   await page.goto(`${ana.path}/documents`);
 
   const ticket = button(benPage, /Boarding pass.*Ticket · PNG.*Flight to Lisbon/);
@@ -120,6 +128,10 @@ test('a ticket chosen offline survives a restart, reaches a second member and re
   await expect(text(benPage, 'Not on this device yet')).toBeVisible();
   await benPage.unrouteAll();
   await expect(button(benPage, 'Download')).toBeVisible();
+
+  expect(await countKeptFiles(benPage)).toBe(2);
+  await ana.removeMember(ben);
+  await expect.poll(() => countKeptFiles(benPage)).toBe(0);
 });
 
 test('a receipt past the free tier opens Upgrade, and goes up after the purchase', async ({

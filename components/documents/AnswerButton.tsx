@@ -6,7 +6,7 @@ import { LIMITS } from '@/shared/limits';
 
 import { OfferDocument } from './OfferDocument';
 import { useAnswer } from './useAnswer';
-import { type ShownRequest, useDocuments } from './useDocuments';
+import type { ShownRequest } from './useDocuments';
 
 /** Answers with a new file, or with one that I added to the group before. */
 export function AnswerButton({
@@ -18,7 +18,6 @@ export function AnswerButton({
 }): ReactNode {
   const { t } = useTranslation(['documents', 'common']);
   const { myId, nameOf } = useGroup();
-  const { documents } = useDocuments();
   const answer = useAnswer();
   const chosenId = fulfilled[myId];
   const label = t(chosenId ? 'requests.changeAnswer' : 'requests.answer');
@@ -30,7 +29,7 @@ export function AnswerButton({
       icon="attach"
       look={compact || chosenId ? 'tinted' : 'filled'}
       compact={compact}
-      candidates={documents.filter(({ uploadedBy }) => uploadedBy === myId)}
+      mightServe={({ uploadedBy }) => uploadedBy === myId}
       chosenId={chosenId}
       editorQuery={{ requestId: id, title: signed.length > LIMITS.titleLength ? title : signed }}
       onPick={(documentId) => void answer(id, documentId)}

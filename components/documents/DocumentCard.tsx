@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useGroup } from '@/context/GroupContext';
 import type { Shown } from '@/lib/sync/overlay';
 
-import { describeDocument, KIND_ICONS, shownKind } from './document-looks';
+import { describeDocument, iconOfDocument } from './document-looks';
 import { UploadProgress } from './UploadProgress';
 import { useLinked } from './useDocuments';
 
@@ -26,7 +26,7 @@ export function DocumentCard({ document, hideEvent }: Props): ReactNode {
   return (
     <Card onPress={() => router.push(href(`documents/${document.id}`))}>
       <Item
-        leading={<IconDisc name={KIND_ICONS[shownKind(document)]} />}
+        leading={<IconDisc name={iconOfDocument(document)} />}
         title={document.title}
         subtitle={describeDocument(document)}
       >

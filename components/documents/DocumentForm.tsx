@@ -71,7 +71,7 @@ function ReceiptNotice({
 export function DocumentForm({ editing }: { editing: Editing<'documents'> }): ReactNode {
   const { t } = useTranslation('documents');
   const { files } = useServices();
-  const { user } = useAccount();
+  const { user, replica } = useAccount();
   const groupId = useGroup().group.id;
   const params = useLocalSearchParams<Params>();
   const { record: request } = useRecord('document-requests', params.requestId);
@@ -84,9 +84,14 @@ export function DocumentForm({ editing }: { editing: Editing<'documents'> }): Re
     if (!isNew || !file) return editing.save(fields);
     const { id } = editing;
     const queued = 'key' in file ? file : await queueFile(files, user.id, { groupId, id }, file);
-    const saved = await editing.save(fields, queued);
-    if (saved && request) await answer(request.id, id);
-    return saved;
+    if (!(await editing.save(fields, queued))) return false;
+    if (request) await answer(request.id, id);
+    // An answer that was refused along with this upload queues again, behind it.
+    const writes = replica.outbox.writes.get();
+    await replica.overrule(
+      writes.filter((write) => write.refusal && write.fields.documentId === id),
+    );
+    return true;
   }
 
   return (

@@ -13,7 +13,7 @@ import { useGroup } from '@/context/GroupContext';
 import { useRecord } from '@/hooks/useRecords';
 import { formatInstant } from '@/lib/format/dates';
 
-import { describeDocument, KIND_ICONS, shownKind } from './document-looks';
+import { describeDocument, iconOfDocument } from './document-looks';
 import { DocumentPreview } from './DocumentPreview';
 import { EditAndDelete } from './EditAndDelete';
 import { UploadProgress } from './UploadProgress';
@@ -70,7 +70,7 @@ export function DocumentScreen(): ReactNode {
         <DocumentPreview key={id} document={document} />
         <Card>
           <Item
-            leading={<IconDisc name={KIND_ICONS[shownKind(document)]} />}
+            leading={<IconDisc name={iconOfDocument(document)} />}
             title={describeDocument(document)}
             subtitle={t(uploadedBy === myId ? 'detail.addedByMe' : 'detail.addedBy', {
               name: nameOf(uploadedBy),

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { PickerField } from '@/components/ui/PickerField';
 import { useGroup } from '@/context/GroupContext';
 import { useRecords } from '@/hooks/useRecords';
-import { dayOf, formatDay, today } from '@/lib/format/dates';
-import { ascending } from '@/shared/order';
-import { type CalendarEvent } from '@/shared/records/kinds/events';
+import { describeWhen } from '@/lib/calendar/event-words';
+import { scheduleOf } from '@/lib/calendar/schedule';
+import { today } from '@/lib/format/dates';
+import type { CalendarEvent } from '@/shared/records/kinds/events';
 
 import { PickSheet } from './PickSheet';
 import { useLinked } from './useDocuments';
@@ -18,12 +19,12 @@ interface Props {
 
 /** What is coming, soonest first, and then what is past, latest first. */
 function likeliestFirst(events: readonly CalendarEvent[]): CalendarEvent[] {
-  const now = today();
-  const inOrder = [...events].sort((a, b) => ascending(a.start, b.start));
+  const day = today();
+  const schedule = scheduleOf(events);
   return [
-    ...inOrder.filter(({ end }) => end >= now),
-    ...inOrder.filter(({ end }) => end < now).reverse(),
-  ];
+    ...schedule.filter(({ last }) => last >= day),
+    ...schedule.filter(({ last }) => last < day).reverse(),
+  ].map(({ event }) => event);
 }
 
 /** Shows nothing where there is no event to choose. */
@@ -49,7 +50,8 @@ export function EventField({ value, onChange }: Props): ReactNode {
           title={t('event.label')}
           searchLabel={t('event.search')}
           entries={likeliestFirst(records)}
-          describe={({ start }) => formatDay(dayOf(new Date(start)))}
+          describe={describeWhen}
+          iconOf={() => 'calendar-outline'}
           chosenId={value}
           onPick={onChange}
           onClose={() => setPicking(false)}

@@ -28,7 +28,7 @@ function EventDocuments({ eventId }: { eventId: string }): ReactNode {
         icon="attach"
         look="tinted"
         tone="secondary"
-        candidates={documents.filter((document) => !document.eventId && !document.expenseId)}
+        mightServe={(document) => !document.eventId && !document.expenseId}
         editorQuery={{ eventId }}
         onPick={(id) => void writer.patch(id, { eventId })}
       />

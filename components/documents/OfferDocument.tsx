@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { useGroup } from '@/context/GroupContext';
+import { useRecords } from '@/hooks/useRecords';
 import type { GroupDocument } from '@/shared/records/kinds/documents';
 
-import { describeDocument } from './document-looks';
+import { describeDocument, iconOfDocument } from './document-looks';
 import { PickSheet } from './PickSheet';
+import { latestFirst } from './useDocuments';
 
 interface Props extends Omit<ComponentProps<typeof Button>, 'onPress'> {
-  candidates: readonly GroupDocument[];
+  mightServe(document: GroupDocument): boolean;
   chosenId?: string;
   /** What the editor is opened with, for a new file. */
   editorQuery: Record<string, string>;
@@ -19,7 +21,7 @@ interface Props extends Omit<ComponentProps<typeof Button>, 'onPress'> {
 
 /** A button that leads to a new upload, by way of the documents that might serve already. */
 export function OfferDocument({
-  candidates,
+  mightServe,
   chosenId,
   editorQuery,
   onPick,
@@ -27,6 +29,7 @@ export function OfferDocument({
 }: Props): ReactNode {
   const { t } = useTranslation('documents');
   const { href } = useGroup();
+  const { records } = useRecords('documents');
   const [isPicking, setPicking] = useState(false);
 
   function upload(): void {
@@ -36,13 +39,14 @@ export function OfferDocument({
 
   return (
     <>
-      <Button {...button} onPress={candidates.length > 0 ? () => setPicking(true) : upload} />
+      <Button {...button} onPress={records.some(mightServe) ? () => setPicking(true) : upload} />
       {isPicking && (
         <PickSheet
           title={t('offer.title')}
           searchLabel={t('offer.search')}
-          entries={candidates}
+          entries={records.filter(mightServe).sort(latestFirst)}
           describe={describeDocument}
+          iconOf={iconOfDocument}
           chosenId={chosenId}
           onPick={onPick}
           onClose={() => setPicking(false)}

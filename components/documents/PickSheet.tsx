@@ -1,11 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
+import { Icon, IconDisc } from '@/components/ui/Icon';
 import { Item } from '@/components/ui/Item';
 import { List } from '@/components/ui/List';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
+import type { IconName } from '@/constants/icons';
+import { SPACE } from '@/constants/layout';
 import { matcherFor } from '@/shared/search';
 
 interface Props<Entry> {
@@ -13,6 +16,7 @@ interface Props<Entry> {
   searchLabel: string;
   entries: readonly Entry[];
   describe(entry: Entry): string;
+  iconOf(entry: Entry): IconName;
   chosenId: string | null | undefined;
   onPick(id: string): void;
   onClose(): void;
@@ -26,6 +30,7 @@ export function PickSheet<Entry extends { id: string; title: string }>({
   searchLabel,
   entries,
   describe,
+  iconOf,
   chosenId,
   onPick,
   onClose,
@@ -43,17 +48,24 @@ export function PickSheet<Entry extends { id: string; title: string }>({
         items={entries.filter((entry) => matches(entry.title))}
         empty={{ icon: 'search', title: t('noMatchTitle'), hint: t('noMatchHint') }}
         renderItem={(entry) => (
-          <Item
-            title={entry.title}
-            subtitle={describe(entry)}
-            trailing={entry.id === chosenId && <Icon name="checkmark" color="secondary" />}
-            onPress={() => {
-              onClose();
-              onPick(entry.id);
-            }}
-          />
+          <View style={styles.entry}>
+            <Item
+              leading={<IconDisc name={iconOf(entry)} />}
+              title={entry.title}
+              subtitle={describe(entry)}
+              trailing={entry.id === chosenId && <Icon name="checkmark" color="secondary" />}
+              onPress={() => {
+                onClose();
+                onPick(entry.id);
+              }}
+            />
+          </View>
         )}
       />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  entry: { paddingBottom: SPACE.small },
+});

@@ -12,6 +12,7 @@ import { LoadState } from '@/components/ui/LoadState';
 import { ScreenBody } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useGroup } from '@/context/GroupContext';
 import { useRecords } from '@/hooks/useRecords';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
@@ -22,6 +23,9 @@ import { EditAndDelete } from './EditAndDelete';
 import { RequestStanding } from './RequestCard';
 import { useAnswer } from './useAnswer';
 import { type ShownRequest, useRequests } from './useDocuments';
+
+/** A longer title says what is wanted in detail, so it is shown whole below the header. */
+const LONGEST_HEADER_TITLE = 40;
 
 function Answered({ request }: { request: ShownRequest }): ReactNode {
   const { t } = useTranslation('documents');
@@ -85,11 +89,12 @@ export function RequestScreen(): ReactNode {
     );
   }
 
-  const { askedIds, awaitedIds, fulfilled } = request;
+  const { title, askedIds, awaitedIds, fulfilled } = request;
+  const fitsHeader = title.length <= LONGEST_HEADER_TITLE;
   const leftIds = askedIds.filter((asked) => !fulfilled[asked] && !awaitedIds.includes(asked));
   return (
     <GroupScreen
-      title={request.title}
+      title={fitsHeader ? title : t('requests.title')}
       parent="documents"
       actions={
         <EditAndDelete
@@ -99,7 +104,10 @@ export function RequestScreen(): ReactNode {
       }
     >
       <ScreenBody>
-        <RequestStanding request={request} />
+        <Column gap="small">
+          {!fitsHeader && <Text variant="strong">{title}</Text>}
+          <RequestStanding request={request} />
+        </Column>
         {askedIds.includes(myId) && (
           <Column gap="tight">
             <AnswerButton request={request} />

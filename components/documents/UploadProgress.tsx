@@ -16,7 +16,7 @@ export function UploadProgress({ documentId }: { documentId: string }): ReactNod
   const fraction = useSyncExternalStore(uploadProgress.subscribe, () =>
     uploadProgress.get().get(documentId),
   );
-  if (fraction === undefined) return <PendingBadge />;
+  if (!fraction) return <PendingBadge />;
 
   const percent = Math.floor(fraction * 100);
   return (

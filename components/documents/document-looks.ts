@@ -12,11 +12,15 @@ export const KIND_ICONS: Record<DocumentKind | 'receipt', IconName> = {
 };
 
 /** A document of no particular kind that belongs to an expense is its receipt. */
-export function shownKind({ kind, expenseId }: GroupDocument): keyof typeof KIND_ICONS {
+function shownKind({ kind, expenseId }: GroupDocument): keyof typeof KIND_ICONS {
   return kind === 'other' && expenseId ? 'receipt' : kind;
 }
 
-export function joinFacts(...facts: (string | false | undefined)[]): string {
+export function iconOfDocument(document: GroupDocument): IconName {
+  return KIND_ICONS[shownKind(document)];
+}
+
+function joinFacts(...facts: (string | false | undefined)[]): string {
   return facts.filter(Boolean).join(' · ');
 }
 

@@ -13,7 +13,7 @@ export function useDeleteDocument(): (document: GroupDocument) => Promise<boolea
   const { outbox } = useAccount().replica;
   const writer = useRecordWriter('documents');
 
-  return async ({ id }) => {
+  return async ({ id, fileRef }) => {
     const confirmed = await confirm({
       title: t('detail.deleteTitle'),
       message: t('detail.deleteHint'),
@@ -24,7 +24,7 @@ export function useDeleteDocument(): (document: GroupDocument) => Promise<boolea
 
     // A file that has not left the device never does.
     const upload = outbox.pending.find((write) => write.id === id && write.file);
-    if (!upload || uploadProgress.get().has(id)) return writer.remove(id);
+    if (!upload || fileRef || uploadProgress.get().has(id)) return writer.remove(id);
     await outbox.remove(outbox.pending.filter((write) => dependsOn(write, upload)));
     return true;
   };

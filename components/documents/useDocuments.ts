@@ -11,7 +11,7 @@ import { type RequestProgress, withProgress } from '@/shared/request-progress';
 
 export type ShownRequest = Shown<'document-requests'> & RequestProgress;
 
-function latestFirst(a: Envelope, b: Envelope): number {
+export function latestFirst(a: Envelope, b: Envelope): number {
   return descending(a.createdAt, b.createdAt);
 }
 

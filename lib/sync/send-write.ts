@@ -59,6 +59,7 @@ export function sendWriteWithFiles(files: FileStore): SendWrite {
     const content = await files.open(file.key, file.mime);
     if (!content) throw new Refusal('file_missing');
     let isOver = false;
+    reportProgress(id, 0);
     try {
       return await api.call({
         method: 'POST',

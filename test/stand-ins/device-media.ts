@@ -15,8 +15,9 @@ const storedFile = (id: string) => new File(Paths.document, `media-${id}`);
  */
 export function deviceMedia(server: MemoryServer, isOnline: () => boolean): FileStore {
   server.route('POST', '/groups/:groupId/documents', async ({ user, held, body }) => {
-    const { file, id, writeId, updatedAt, ...fields } = Object.fromEntries(
-      [...body.entries()].filter(([, value]) => value !== ''),
+    const [file] = body.getAll('file');
+    const { id, writeId, updatedAt, ...fields } = Object.fromEntries(
+      body.getParts().flatMap(({ fieldName, string }) => (string ? [[fieldName, string]] : [])),
     );
     const content = new File(file.uri);
     requireFileSize(content.size, LIMITS.fileBytes);
