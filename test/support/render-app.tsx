@@ -2,6 +2,7 @@ import '@/lib/i18n';
 
 import { randomUUID } from 'node:crypto';
 
+import { jest } from '@jest/globals';
 import { act, configure, renderRouter } from 'expo-router/testing-library';
 
 import { ServicesContext } from '@/context/ServicesContext';
@@ -13,6 +14,9 @@ import { sendWriteWithFiles } from '@/lib/sync/send-write';
 import { deviceMedia } from '../stand-ins/device-media';
 import type { MemoryServer } from '../stand-ins/memory-server';
 import { MemoryStorage } from '../stand-ins/memory-storage';
+
+// expo-router's test library mocks Reanimated, and the drag library needs the real one.
+jest.dontMock('react-native-reanimated');
 
 configure({ asyncUtilTimeout: 10_000 });
 
