@@ -33,16 +33,24 @@ const MOST_TICKED_ONE_BY_ONE = 4;
 
 function WhatIsLeft({
   portions,
+  refused,
   onFill,
 }: {
   portions: Portions;
+  refused: boolean;
   onFill(typed: Typed): void;
 }): ReactNode {
   const { t } = useTranslation('expenseEditor');
   const { members, nameOrYou } = useGroup();
   const { left, unit, blankIds, problem } = portions;
   if (problem?.params.memberId)
-    return <Notice message={describeProblem(problem, nameOrYou)} icon="alert-circle-outline" />;
+    return (
+      <Notice
+        message={describeProblem(problem, nameOrYou)}
+        tone={refused ? 'error' : 'pending'}
+        icon="alert-circle-outline"
+      />
+    );
   if (left === undefined) {
     const hint = t(unit === 'shares' ? 'portions.sharesHint' : 'portions.needsAmount');
     return <Notice message={hint} tone="muted" />;
@@ -84,6 +92,7 @@ export function PortionList({
       {entryLabel && (
         <View style={styles.standing}>
           <WhatIsLeft
+            refused={error !== undefined}
             portions={portions}
             onFill={(rest) => onChange(memberIds, { ...typed, ...rest })}
           />
@@ -123,7 +132,7 @@ export function PortionList({
           );
         })}
       </Card>
-      <FieldError message={error} />
+      {!portions.problem?.params.memberId && <FieldError message={error} />}
     </Column>
   );
 }

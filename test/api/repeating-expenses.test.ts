@@ -86,6 +86,15 @@ test('an edit made offline before a posting is accepted, and changes only the la
   ]);
 });
 
+test('moving the next one offline does not double it, though it was posted meanwhile', async () => {
+  const postedThrough = '2028-01-01';
+  const { id } = await a.put('schedules', rent({ postedThrough }));
+  await postAt('2028-02-01');
+  await b.put('schedules', rent({ postedThrough, startDate: '2028-02-03' }), id);
+  await postAt('2028-03-03');
+  expect(await postedDays()).toEqual(['2028-02-01', '2028-03-03']);
+});
+
 test('nothing is posted after the end, or after it is stopped', async () => {
   await a.put('schedules', rent({ frequency: 'weekly', endDate: '2028-01-08' }));
   const stopped = await a.put('schedules', rent({ startDate: '2028-01-20' }));

@@ -64,13 +64,21 @@ function checkTimeZone(timeZone: string): void {
   }
 }
 
+function postedThroughAfter(
+  { postedThrough: seen, startDate }: Pick<Schedule, 'postedThrough' | 'startDate'>,
+  stored: string | null,
+): string | null {
+  if (!seen || !stored) return seen ?? stored;
+  // If the edit moves the next one and that was posted meanwhile, its new day is not posted too.
+  return seen < stored ? laterOf(stored, startDate) : seen;
+}
+
 export const schedules: KindRules<typeof scheduleSchema, Derived> = {
   event: 'schedule',
   schema: scheduleSchema,
   memberIds: peopleInCost,
   derive(fields, { previous }) {
-    const postedThrough =
-      laterOf(fields.postedThrough ?? '', previous?.postedThrough ?? '') || null;
+    const postedThrough = postedThroughAfter(fields, previous?.postedThrough ?? null);
     return { postedThrough, nextDate: nextDay(fields, postedThrough), paused: false };
   },
   check(schedule, group) {
