@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
-import { Icon, IconDisc } from '@/components/ui/Icon';
+import { IconDisc } from '@/components/ui/Icon';
 import { Item } from '@/components/ui/Item';
 import { LoadState } from '@/components/ui/LoadState';
 import { Section } from '@/components/ui/Section';
@@ -44,11 +44,7 @@ export function ToolSection({
   };
   const content = isEmpty ? (
     <Card onPress={() => router.push(href(addPath))}>
-      <Item
-        {...empty}
-        leading={<IconDisc name={icon} tone="muted" />}
-        trailing={<Icon name="add" color="muted" />}
-      />
+      <Item {...empty} leading={<IconDisc name={icon} />} />
     </Card>
   ) : (
     children

@@ -89,9 +89,7 @@ export function ItineraryScreen(): ReactNode {
     <GroupScreen title={t('title')} parent="map" add={{ label: t('add'), onPress: pick }}>
       <Column fill={visits.length > 0} style={styles.above}>
         <ItinerarySwitcher event={event} onChange={(id) => router.setParams({ eventId: id })} />
-        {visits.length > 0 && (
-          <MapView key={eventId} style={styles.map} spots={places} isRoute focus="pins" />
-        )}
+        {visits.length > 0 && <MapView key={eventId} style={styles.map} spots={places} isRoute />}
       </Column>
       <Column fill>
         <DragList

@@ -81,7 +81,7 @@ export function MapScreen(): ReactNode {
   const { t } = useTranslation('map');
   const { href } = useGroup();
   const { records, byId } = useRecords('places');
-  const [focus, setFocus] = useState<Focus>('aroundMe');
+  const [focus, setFocus] = useState<Focus>({ on: 'aroundMe' });
   const [me, setMe] = useState<Position | null>(null);
   const [picked, setPicked] = useState<Spot>();
   const stored = picked && byId.get(picked.id);
@@ -95,12 +95,12 @@ export function MapScreen(): ReactNode {
   const locate = useAction(async () => {
     const position = await askForPosition();
     setMe(position);
-    if (position) setFocus(position);
+    if (position) setFocus({ on: 'me' });
   });
 
   function goTo(spot: Spot): void {
     setPicked(spot);
-    setFocus({ lat: spot.lat, lng: spot.lng });
+    setFocus({ on: 'selected' });
   }
 
   return (
@@ -148,7 +148,7 @@ export function MapScreen(): ReactNode {
 const styles = StyleSheet.create({
   body: { flex: 1, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.tight },
   itinerary: { marginEnd: -SPACE.between },
-  map: { flex: 3 },
+  map: { flex: 3, minHeight: 204 },
   below: { flex: 2 },
   place: {
     paddingVertical: SPACE.small,

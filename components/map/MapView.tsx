@@ -28,7 +28,8 @@ import { type FrameHandle, MapFrame } from './MapFrame';
 import { type SceneProps, useScene } from './useScene';
 
 interface Props extends SceneProps {
-  focus: Focus;
+  /** Each new object moves the map, wherever the user has left it. */
+  focus?: Focus;
   onSelect?(id: string): void;
   onHold?(position: Position): void;
   onLocate?(): void;
@@ -39,6 +40,8 @@ interface MapParts {
   RouteLine: ComponentType<{ route: Watched<Point[]> }>;
 }
 
+const EVERY_PIN: Focus = { on: 'pins' };
+
 async function loadParts(): Promise<MapParts> {
   const [html, { RouteLine }] = await Promise.all([loadMapPage(), import('./RouteLine')]);
   return { html, RouteLine };
@@ -47,7 +50,7 @@ async function loadParts(): Promise<MapParts> {
 function LoadedMap({
   html,
   RouteLine,
-  focus,
+  focus = EVERY_PIN,
   onSelect,
   onHold,
   onLocate,
@@ -110,7 +113,7 @@ function LoadedMap({
           icon="scan-outline"
           label={t('showAll')}
           disabled={shown.spots.length === 0}
-          onPress={() => send({ type: 'focus', focus: 'pins' })}
+          onPress={() => send({ type: 'focus', focus: EVERY_PIN })}
         />
         {onLocate && <IconButton icon="locate" label={t('locate')} onPress={onLocate} />}
       </Card>
@@ -148,7 +151,7 @@ export function MapView({ style, ...props }: Props & { style: StyleProp<ViewStyl
 }
 
 const styles = StyleSheet.create({
-  map: { padding: 0, overflow: 'hidden' },
+  map: { minHeight: 160, padding: 0, overflow: 'hidden' },
   controls: {
     position: 'absolute',
     end: SPACE.small,
@@ -157,7 +160,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   top: { top: SPACE.small },
-  bottom: { bottom: SPACE.small, flexDirection: 'row' },
+  bottom: { bottom: SPACE.small },
   credit: {
     position: 'absolute',
     start: 0,

@@ -23,7 +23,7 @@ export function PlaceField({ label, value, onChange }: Props): ReactNode {
         icon="location-outline"
         text={place?.name ?? t('noPlace')}
         onPress={() => setOpen(true)}
-        onClear={place && (() => onChange(null))}
+        onClear={value ? () => onChange(null) : undefined}
       />
       <PlacePicker visible={open} title={label} onPick={onChange} onClose={() => setOpen(false)} />
     </>

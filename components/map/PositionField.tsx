@@ -24,6 +24,7 @@ interface Props {
 }
 
 const CHOSEN_PIN = { id: 'chosen', name: '', category: 'other' } as const;
+const ON_CHOSEN = { on: 'selected' } as const;
 
 function PositionPicker({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation('map');
@@ -57,7 +58,7 @@ function PositionPicker({ value, onChange }: Props): ReactNode {
         style={styles.map}
         spots={spots}
         selectedId={CHOSEN_PIN.id}
-        focus={value ?? 'pins'}
+        focus={value ? ON_CHOSEN : undefined}
         onHold={onChange}
       />
     </SearchOverMap>

@@ -10,19 +10,20 @@ import type { Point } from '@/lib/map/messages';
 import type { Watched } from '@/lib/watched';
 
 const RADIUS = 16;
+const NEAR = 22;
 const MOST_NUMBERS = 3;
 const BEYOND_ANY_MAP = 1000;
 
-/** Stops at the same spot, such as a hotel at both ends of a day, share one pin. */
+/** Stops that would hide each other, such as a hotel at both ends of a day, share one pin. */
 function numberedPins(points: Point[]): (Point & { label: string })[] {
-  const pins = new Map<string, Point & { numbers: number[] }>();
+  const pins: (Point & { numbers: number[] })[] = [];
   points.forEach(({ x, y }, index) => {
     if (Math.min(x, y) < -RADIUS || Math.max(x, y) > BEYOND_ANY_MAP) return;
-    const pin = pins.get(`${x},${y}`) ?? { x, y, numbers: [] };
-    pin.numbers.push(index + 1);
-    pins.set(`${x},${y}`, pin);
+    const shared = pins.find((pin) => Math.abs(pin.x - x) < NEAR && Math.abs(pin.y - y) < NEAR);
+    if (shared) shared.numbers.push(index + 1);
+    else pins.push({ x, y, numbers: [index + 1] });
   });
-  return [...pins.values()].map(({ numbers, ...point }) => ({
+  return pins.map(({ numbers, ...point }) => ({
     ...point,
     label: numbers.slice(0, MOST_NUMBERS).join(', ') + (numbers.length > MOST_NUMBERS ? '…' : ''),
   }));

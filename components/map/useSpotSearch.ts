@@ -7,7 +7,7 @@ import type { Load } from '@/hooks/useLoad';
 import { useRecords } from '@/hooks/useRecords';
 import { loadTowns } from '@/lib/map/bundled';
 import { formatCoordinates, readCoordinates } from '@/lib/map/coordinates';
-import { searchTowns } from '@/lib/map/towns';
+import { searchTowns, type Town } from '@/lib/map/towns';
 import { title } from '@/shared/fields';
 import { searchPlaces } from '@/shared/place-search';
 import type { Place, Position } from '@/shared/records/kinds/places';
@@ -32,6 +32,15 @@ function unsavedSpot(
     note: null,
     unsaved,
   };
+}
+
+function findSpots(query: string, places: Spot[], towns: Town[] = []): Spot[] {
+  const position = readCoordinates(query);
+  if (position) return [unsavedSpot('coordinates', position, formatCoordinates(position))];
+  return [
+    ...searchPlaces(places, query),
+    ...searchTowns(towns, query).map((town) => unsavedSpot('town', town, town.name, town.region)),
+  ];
 }
 
 /** The server's matches, once typing pauses. Coordinates may be my own, so they are never sent. */
@@ -63,16 +72,9 @@ export function useSpotSearch(typed: string): { spots: Spot[]; load: Load; towns
   } = useQuery({ queryKey: ['map', 'towns'], queryFn: loadTowns, enabled: query !== '' });
 
   const spots = useMemo(() => {
-    const position = readCoordinates(query);
-    if (position) return [unsavedSpot('coordinates', position, formatCoordinates(position))];
     // The phone's copy answers at once and knows my pending edits. The server adds what it lacks.
     const notYetHere = fromServer?.filter(({ id }) => !byId.has(id)) ?? [];
-    return [
-      ...searchPlaces([...records, ...notYetHere], query),
-      ...searchTowns(towns ?? [], query).map((town) =>
-        unsavedSpot('town', town, town.name, town.region),
-      ),
-    ];
+    return findSpots(query, [...records, ...notYetHere], towns);
   }, [query, records, byId, fromServer, towns]);
 
   const loadIfEmpty: Load = isLoading ? { status: 'loading' } : load;

@@ -40,6 +40,8 @@ function degreesIn(angle: string): number {
 /** Reads pasted coordinates, in degrees or with minutes and seconds, or a maps link that holds them. */
 export function readCoordinates(typed: string): Position | null {
   const text = plainText(typed);
+  const couldBeOneNumber = /^-?\d+,\d+$/.test(text);
+  if (couldBeOneNumber) return null;
   const matches = [
     ...IN_LINK.map((form) => form.exec(typed)),
     ...TYPED.map((form) => form.exec(text)),

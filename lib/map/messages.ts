@@ -22,7 +22,9 @@ export interface Scene {
 }
 
 /** What the map keeps in view until the user moves it. `aroundMe` is every pin, centred on me. */
-export type Focus = Position | 'pins' | 'aroundMe';
+export interface Focus {
+  on: 'pins' | 'selected' | 'me' | 'aroundMe';
+}
 
 /** From the app to the map page. */
 export type Command =

@@ -15,7 +15,7 @@ export interface TownTable {
   rows: string;
 }
 
-const MOST_RESULTS = 8;
+const MOST_RESULTS = 20;
 
 /** A text's words, without case, accents, digits or punctuation. */
 function searchKey(text: string): string {

@@ -4,13 +4,13 @@ import { control, latLngBounds, map as createMap } from 'leaflet';
 import { nearLongitude, unbroken } from '../longitudes';
 import type { Command, Focus, Report, Scene } from '../messages';
 import { unpackTowns } from '../towns';
+import { frameScene } from './framing';
+import { onHold } from './hold';
 import { Markers } from './markers';
 import { Basemap, MAX_ZOOM } from './tiles';
 
 declare const ReactNativeWebView: { postMessage(text: string): void };
 
-const NEIGHBOURHOOD_ZOOM = 15;
-const REGION_ZOOM = 9;
 const inIframe = window.parent !== window;
 
 function report(message: Report): void {
@@ -34,8 +34,6 @@ const map = createMap('map', {
   zoomControl: false,
   attributionControl: false,
   trackResize: false,
-  // iOS sends no event for a long press, and Leaflet makes up for that only in Safari itself.
-  tapHold: /iPhone|iPad|Macintosh/.test(navigator.userAgent),
 });
 control.scale({ imperial: false, position: 'topleft' }).addTo(map);
 
@@ -60,29 +58,15 @@ function show(next: Scene): void {
   scene = next;
   for (const [name, color] of Object.entries(next.colors))
     document.body.style.setProperty(`--${name}`, color);
+  frame();
   basemap ??= new Basemap(embedded('shapes'), next.colors).addTo(map);
   basemap.recolor(next.colors);
-  frame();
   markers.draw(next);
   reportRoute();
 }
 
 function frame(): void {
-  if (!focus || !scene || map.getSize().y === 0) return;
-  const centre = focus === 'aroundMe' ? scene.me : null;
-  const positions = typeof focus === 'string' ? scene.pins : [focus];
-  const all = centre ? [centre, ...positions] : positions;
-  const [first] = all;
-  if (!first) return;
-  const box = latLngBounds(all.map(({ lat, lng }) => [lat, nearLongitude(lng, first.lng)]));
-  if (centre) {
-    for (const corner of [box.getNorthWest(), box.getSouthEast()])
-      box.extend(map.unproject(map.project(centre).multiplyBy(2).subtract(map.project(corner))));
-  }
-  // A lone spot is shown from far enough to have towns and coasts around it.
-  const isOneSpot = box.getNorthWest().equals(box.getSouthEast(), 1e-6);
-  const maxZoom = isOneSpot ? Math.max(REGION_ZOOM, map.getZoom()) : NEIGHBOURHOOD_ZOOM;
-  map.fitBounds(box, { maxZoom, padding: map.getSize().multiplyBy(0.17), animate: false });
+  if (focus && scene && map.getSize().y > 0) frameScene(map, scene, focus);
 }
 
 function obey(command: Command): void {
@@ -94,7 +78,11 @@ function obey(command: Command): void {
 
 map.on('move', reportRoute);
 map.on('moveend', () => scene && markers.draw(scene));
-map.on('contextmenu', ({ latlng }) => report({ type: 'hold', position: latlng.wrap() }));
+onHold(map.getContainer(), (press) => {
+  // The app may cover the map before the press ends, which would leave a drag unfinished.
+  map.dragging.disable().enable();
+  report({ type: 'hold', position: map.mouseEventToLatLng(press).wrap() });
+});
 for (const gesture of ['pointerdown', 'wheel', 'keydown'])
   window.addEventListener(gesture, () => (focus = undefined), { capture: true });
 

@@ -76,7 +76,7 @@
   margin: 2px 7px;
   border-color: var(--muted);
   border-width: 1px;
-  background: none;
+  background: var(--paper);
   color: var(--muted);
   font-size: 11px;
   text-shadow: none;

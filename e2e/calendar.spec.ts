@@ -1,0 +1,53 @@
+import { button, expect, expectAccessible, field, test, text } from './support/fixtures';
+
+const YEAR = new Date().getFullYear() + 2;
+
+async function pickMarchDay(page, fieldName: RegExp, day: number) {
+  await button(page, fieldName).click();
+  await page.getByTestId(`react-native-paper-dates-day-${YEAR}-2-${day}`).click();
+  await button(page, 'Done').click();
+}
+
+test('an all-day event shows on each of its days, on both sides of the date line', async ({
+  formGroup,
+  openApp,
+}) => {
+  const [ana, ben] = await formGroup(['Ana', 'Ben']);
+  const anaPage = await openApp(ana.person, `${ana.path}/calendar/edit?day=${YEAR}-03-10`, {
+    timezoneId: 'Pacific/Kiritimati',
+  });
+  const benPage = await openApp(ben.person, `${ben.path}/calendar`, {
+    timezoneId: 'Pacific/Pago_Pago',
+  });
+  await benPage.clock.setSystemTime(`${YEAR}-03-02T12:00:00Z`);
+
+  await field(anaPage, 'Title').fill('Ski trip');
+  await anaPage.getByRole('switch', { name: 'All day' }).click();
+  await pickMarchDay(anaPage, /^End date/, 9);
+  await button(anaPage, 'Save').click();
+  await expect(text(anaPage, 'The end can’t be before the start.')).toBeVisible();
+  await pickMarchDay(anaPage, /^End date/, 12);
+  await button(anaPage, 'Place: No place').click();
+  await field(anaPage, 'Place, town or coordinates').fill('innsbruck');
+  await button(anaPage, /^Innsbruck/).click();
+  await expect(button(anaPage, 'Place: Innsbruck')).toBeVisible();
+  await expectAccessible(anaPage);
+  await button(anaPage, 'Save').click();
+
+  await expect(benPage.getByRole('radio', { name: /1 event$/ })).toHaveText(['10', '11', '12']);
+  await expectAccessible(benPage);
+  for (const page of [anaPage, benPage]) {
+    await page.getByRole('radio', { name: 'Agenda' }).click();
+    for (const day of [10, 11, 12])
+      await expect(page.getByRole('heading', { name: `Mar ${day}` })).toBeVisible();
+    await expect(text(page, 'Ski trip')).toHaveCount(3);
+  }
+
+  await button(anaPage, /Day 2 of 3/).click();
+  await expect(button(anaPage, 'Open in Maps')).toBeVisible();
+  await expectAccessible(anaPage);
+  await button(anaPage, 'Delete event').click();
+  await button(anaPage, 'Delete').click();
+  await expect(text(benPage, 'Nothing coming up')).toBeVisible();
+  expect(await ben.list('places')).toMatchObject([{ name: 'Innsbruck', address: 'Austria' }]);
+});
