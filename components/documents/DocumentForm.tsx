@@ -155,7 +155,12 @@ export function DocumentForm({ editing }: { editing: Editing<'documents'> }): Re
         control={control}
         name="eventId"
         render={({ field: { value, onChange } }) => (
-          <EventField value={value} onChange={onChange} />
+          <EventField
+            label={t('event.label')}
+            noneText={t('event.none')}
+            value={value}
+            onChange={onChange}
+          />
         )}
       />
     </RecordEditor>

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { FieldProps } from '@/components/ui/Field';
 import { PickerField } from '@/components/ui/PickerField';
 import { useGroup } from '@/context/GroupContext';
 import { useRecords } from '@/hooks/useRecords';
@@ -12,7 +13,9 @@ import type { CalendarEvent } from '@/shared/records/kinds/events';
 import { PickSheet } from './PickSheet';
 import { useLinked } from './useDocuments';
 
-interface Props {
+interface Props extends FieldProps {
+  /** What stands for no event. */
+  noneText: string;
   value: string | null | undefined;
   onChange(eventId: string | null): void;
 }
@@ -28,7 +31,7 @@ function likeliestFirst(events: readonly CalendarEvent[]): CalendarEvent[] {
 }
 
 /** Shows nothing where there is no event to choose. */
-export function EventField({ value, onChange }: Props): ReactNode {
+export function EventField({ value, onChange, noneText, ...field }: Props): ReactNode {
   const { t } = useTranslation('documents');
   const { group } = useGroup();
   const { records } = useRecords('events');
@@ -39,15 +42,15 @@ export function EventField({ value, onChange }: Props): ReactNode {
   return (
     <>
       <PickerField
-        label={t('event.label')}
+        {...field}
         icon="calendar-outline"
-        text={event?.title ?? t('event.none')}
+        text={event?.title ?? noneText}
         onPress={() => setPicking(true)}
         onClear={event && (() => onChange(null))}
       />
       {isPicking && (
         <PickSheet
-          title={t('event.label')}
+          title={field.label}
           searchLabel={t('event.search')}
           entries={likeliestFirst(records)}
           describe={describeWhen}
