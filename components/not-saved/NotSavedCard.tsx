@@ -107,8 +107,8 @@ export function NotSavedCard({ entry, group }: Props): ReactNode {
         {button('drop', drop.run)}
       </Row>
       <Sheet visible={isReading} title={what} onClose={() => setReading(false)}>
-        <Text selectable>{enteredText}</Text>
         <Button label={t('copy')} icon="copy-outline" onPress={() => void copyText(enteredText)} />
+        <Text selectable>{enteredText}</Text>
       </Sheet>
     </Card>
   );

@@ -43,7 +43,6 @@ export function AddItemRow({ nameInput, onAdd }: Props): ReactNode {
       setTyped((before) => ({ ...before, [name]: text }));
       setProblem(undefined);
     },
-    onSubmitEditing: () => void add(),
     enterKeyHint: 'done',
     // Both keep the keyboard up: the first on phones, the second in a browser.
     submitBehavior: 'submit',
@@ -57,6 +56,7 @@ export function AddItemRow({ nameInput, onAdd }: Props): ReactNode {
           <TextField
             {...inputFor('name')}
             ref={nameInput}
+            onSubmitEditing={add}
             label={t('name')}
             hideLabel
             placeholder={t('addPlaceholder')}
@@ -65,6 +65,7 @@ export function AddItemRow({ nameInput, onAdd }: Props): ReactNode {
         <View style={styles.quantity}>
           <TextField
             {...inputFor('quantity')}
+            onSubmitEditing={add}
             label={t('quantity')}
             hideLabel
             placeholder={t('quantityPlaceholder')}
@@ -73,7 +74,7 @@ export function AddItemRow({ nameInput, onAdd }: Props): ReactNode {
             autoCorrect={false}
           />
         </View>
-        <IconButton icon="add" filled label={t('add')} onPress={() => void add()} />
+        <IconButton icon="add" filled label={t('add')} onPress={add} />
       </Row>
       <FieldError message={problem} />
     </Column>

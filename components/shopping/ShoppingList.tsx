@@ -1,7 +1,7 @@
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DragList } from '@/components/ui/DragList';
+import { DragList, type DragListRef } from '@/components/ui/DragList';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import type { Shown } from '@/lib/sync/overlay';
 import { descending } from '@/shared/order';
@@ -13,6 +13,7 @@ import { useJustChecked } from './useJustChecked';
 type ShownItem = Shown<'shopping'>;
 
 interface Props {
+  ref: Ref<DragListRef>;
   /** Open and checked alike, in list order. */
   items: ShownItem[];
   onStartAdding(): void;
@@ -23,7 +24,7 @@ const renderItem = (item: ShownItem, handle: ReactNode): ReactElement => (
   <ItemRow item={item} handle={handle} />
 );
 
-export function ShoppingList({ items, onStartAdding }: Props): ReactNode {
+export function ShoppingList({ ref, items, onStartAdding }: Props): ReactNode {
   const { t } = useTranslation('shopping');
   const writer = useRecordWriter('shopping');
   const [expanded, setExpanded] = useState(false);
@@ -44,6 +45,7 @@ export function ShoppingList({ items, onStartAdding }: Props): ReactNode {
 
   return (
     <DragList
+      ref={ref}
       items={onTop}
       renderItem={renderItem}
       labelOf={nameOf}

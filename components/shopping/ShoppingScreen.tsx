@@ -3,6 +3,7 @@ import { type ReactNode, useCallback, useMemo, useRef } from 'react';
 import type { TextInput } from 'react-native';
 
 import { ToolScreen } from '@/components/group/GroupScreen';
+import type { DragListRef } from '@/components/ui/DragList';
 import { LoadState } from '@/components/ui/LoadState';
 import { useServices } from '@/context/ServicesContext';
 import { useRecords } from '@/hooks/useRecords';
@@ -19,6 +20,7 @@ export function ShoppingScreen(): ReactNode {
   const writer = useRecordWriter('shopping');
   const items = useMemo(() => inListOrder(records, ({ position }) => position), [records]);
   const nameInput = useRef<TextInput>(null);
+  const list = useRef<DragListRef>(null);
 
   const { add: cameToAdd } = useLocalSearchParams<{ add?: string }>();
   useFocusEffect(
@@ -34,14 +36,17 @@ export function ShoppingScreen(): ReactNode {
   );
 
   // A new item goes on top, next to the field and clear of the keyboard.
-  const add = (fields: ItemFields): Promise<boolean> =>
-    writer.put(newId(), { ...fields, position: positionBetween(undefined, items[0]?.position) });
+  function add(fields: ItemFields): Promise<boolean> {
+    const position = positionBetween(undefined, items[0]?.position);
+    list.current?.scrollToTop();
+    return writer.put(newId(), { ...fields, position });
+  }
 
   return (
     <ToolScreen tool="shopping">
       <AddItemRow nameInput={nameInput} onAdd={add} />
       {load.status === 'ready' ? (
-        <ShoppingList items={items} onStartAdding={() => nameInput.current?.focus()} />
+        <ShoppingList ref={list} items={items} onStartAdding={() => nameInput.current?.focus()} />
       ) : (
         <LoadState load={load} />
       )}

@@ -3,8 +3,10 @@ import {
   Fragment,
   type ReactElement,
   type ReactNode,
+  type Ref,
   useCallback,
   useEffect,
+  useImperativeHandle,
   useMemo,
   useRef,
   useState,
@@ -21,10 +23,15 @@ import { List, type ListProps } from './List';
 import { MoveSheet } from './MoveSheet';
 import { Column } from './Stack';
 
+export interface DragListRef {
+  scrollToTop(): void;
+}
+
 interface Props<Entry> extends Pick<
   ListProps<Entry>,
   'items' | 'load' | 'empty' | 'header' | 'footer'
 > {
+  ref?: Ref<DragListRef>;
   /** The row places `handle`, which is dragged, or tapped for a choice of moves. */
   renderItem(item: Entry, handle: ReactNode, index: number): ReactElement;
   labelOf(item: Entry): string;
@@ -52,6 +59,7 @@ function useDragLibrary(): typeof DragLibrary | null {
 
 /** A `List` whose rows people put in order. */
 export function DragList<Entry extends { id: string }>({
+  ref,
   items,
   renderItem,
   labelOf,
@@ -63,6 +71,9 @@ export function DragList<Entry extends { id: string }>({
 }: Props<Entry>): ReactNode {
   const { t } = useTranslation('shopping');
   const list = useRef<FlashListRef<Entry>>(null);
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => list.current?.scrollToOffset({ offset: 0, animated: true }),
+  }));
   const [chosenId, choose] = useState<string | null>(null);
   const chosen = items.find(({ id }) => id === chosenId);
 

@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, type RefObject, useCallback, useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
-import { useAnimatedRef } from 'react-native-reanimated';
+import { type AnimatedRef, useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 
 import { SPACE } from '@/constants/layout';
@@ -22,6 +22,15 @@ interface Props<Entry> {
   onTap(id: string): void;
 }
 
+/** Stands before the grid, so that the ref is set by the time the grid's own effects look for it. */
+function ScrollLink<Entry>({
+  list,
+  to,
+}: Pick<Props<Entry>, 'list'> & { to: AnimatedRef<ScrollView> }): null {
+  useEffect(() => void to(list.current?.getNativeScrollRef()), [list, to]);
+  return null;
+}
+
 /** The part of `DragList` that needs the drag library, and so loads later. */
 export function DraggableRows<Entry extends { id: string }>({
   list,
@@ -32,9 +41,6 @@ export function DraggableRows<Entry extends { id: string }>({
   onTap,
 }: Props<Entry>): ReactNode {
   const scrollable = useAnimatedRef<ScrollView>();
-  useEffect(() => {
-    scrollable(list.current?.getNativeScrollRef());
-  }, [list, scrollable]);
 
   // A handle lifts its row at first touch, so a tap is a drag that went nowhere.
   const drag = useRef<'none' | 'lifted' | 'moved'>('none');
@@ -57,33 +63,36 @@ export function DraggableRows<Entry extends { id: string }>({
   );
 
   return (
-    <Sortable.Grid
-      data={items}
-      renderItem={renderRow}
-      rowGap={SPACE.between}
-      scrollableRef={scrollable}
-      customHandle
-      overDrag="vertical"
-      enableActiveItemSnap={false}
-      activeItemScale={1.02}
-      inactiveItemOpacity={1}
-      dragActivationDelay={0}
-      dragActivationFailOffset={Infinity}
-      activationAnimationDuration={150}
-      dropAnimationDuration={150}
-      onDragStart={() => {
-        drag.current = 'lifted';
-        tapFeedback();
-      }}
-      onOrderChange={() => {
-        drag.current = 'moved';
-        tapFeedback();
-      }}
-      onDragEnd={({ key, fromIndex, toIndex }) => fromIndex !== toIndex && onMove(key, toIndex)}
-      onActiveItemDropped={({ key }) => {
-        if (drag.current === 'lifted') onTap(key);
-        drag.current = 'none';
-      }}
-    />
+    <>
+      <ScrollLink list={list} to={scrollable} />
+      <Sortable.Grid
+        data={items}
+        renderItem={renderRow}
+        rowGap={SPACE.between}
+        scrollableRef={scrollable}
+        customHandle
+        overDrag="vertical"
+        enableActiveItemSnap={false}
+        activeItemScale={1.02}
+        inactiveItemOpacity={1}
+        dragActivationDelay={0}
+        dragActivationFailOffset={Infinity}
+        activationAnimationDuration={150}
+        dropAnimationDuration={150}
+        onDragStart={() => {
+          drag.current = 'lifted';
+          tapFeedback();
+        }}
+        onOrderChange={() => {
+          drag.current = 'moved';
+          tapFeedback();
+        }}
+        onDragEnd={({ key, fromIndex, toIndex }) => fromIndex !== toIndex && onMove(key, toIndex)}
+        onActiveItemDropped={({ key }) => {
+          if (drag.current === 'lifted') onTap(key);
+          drag.current = 'none';
+        }}
+      />
+    </>
   );
 }

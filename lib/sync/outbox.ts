@@ -20,6 +20,7 @@ export interface QueuedWrite extends Write {
 /** The device had no room for a write. */
 export class NotStored extends Error {}
 
+type MakeWrite = (pending: QueuedWrite[]) => Omit<QueuedWrite, 'sequence'>;
 type RecordAddress = Pick<QueuedWrite, 'groupId' | 'kind' | 'id'>;
 
 export function sameRecord(a: RecordAddress, b: RecordAddress): boolean {
@@ -40,6 +41,8 @@ export class Outbox {
   readonly writes = new Watched<readonly QueuedWrite[]>([]);
   private readonly takeTurn = inTurn();
   private readonly prefix: string;
+  private readonly batch: MakeWrite[] = [];
+  private storedOfBatch = Promise.resolve(0);
 
   constructor(
     private readonly storage: Storage,
@@ -64,11 +67,10 @@ export class Outbox {
   }
 
   /** Resolves once the write is stored. `make` sees every write that was added before it. */
-  add(make: (pending: QueuedWrite[]) => Omit<QueuedWrite, 'sequence'>): Promise<void> {
-    return this.takeTurn(async () => {
-      const sequence = Math.max(Date.now(), (this.writes.get().at(-1)?.sequence ?? 0) + 1);
-      await this.enqueue({ ...make(this.pending), sequence });
-    });
+  async add(make: MakeWrite): Promise<void> {
+    const place = this.batch.push(make);
+    if (place === 1) this.storedOfBatch = this.takeTurn(() => this.storeBatch());
+    if ((await this.storedOfBatch) < place) throw new NotStored();
   }
 
   /** Lists a write as not saved, together with the later ones for the same record. */
@@ -80,19 +82,19 @@ export class Outbox {
       const refused = this.pending
         .filter((other) => sameRecord(other, write))
         .map((other) => ({ ...other, refusal: { code, details } }));
-      try {
-        // Latest first: if the app closes halfway, no later write goes out without the refused one.
-        for (const other of [...refused].reverse()) await this.store(other);
-      } catch {
-        // With no room to note the refusal, the next launch sends the write and hears it again.
-      }
+      // Latest first: if the app closes halfway, no later write goes out without the refused one.
+      // With no room to note the refusal, the next launch sends the write and hears it again.
+      for (const other of [...refused].reverse()) if (!(await this.store(other))) break;
       this.publish([...this.writes.get(), ...refused]);
     });
   }
 
   requeue(writes: readonly QueuedWrite[]): Promise<void> {
     return this.takeTurn(async () => {
-      for (const write of writes) await this.enqueue({ ...write, refusal: undefined });
+      for (const { refusal: _refusal, ...write } of writes) {
+        if (!(await this.store(write))) throw new NotStored();
+        this.publish([...this.writes.get(), write]);
+      }
     });
   }
 
@@ -108,18 +110,30 @@ export class Outbox {
     return `${this.prefix}${groupId}/${writeId}`;
   }
 
-  private async enqueue(write: QueuedWrite): Promise<void> {
-    await this.store(write);
-    this.publish([...this.writes.get(), write]);
+  /** Writes added together, as by Clear checked, reach the screens together. Returns how many fit. */
+  private async storeBatch(): Promise<number> {
+    const { pending } = this;
+    const added: QueuedWrite[] = [];
+    for (const make of this.batch.splice(0)) {
+      const last = added.at(-1) ?? this.writes.get().at(-1);
+      const sequence = Math.max(Date.now(), (last?.sequence ?? 0) + 1);
+      const write = { ...make([...pending, ...added]), sequence };
+      if (!(await this.store(write))) break;
+      added.push(write);
+    }
+    this.publish([...this.writes.get(), ...added]);
+    return added.length;
   }
 
-  private async store(write: QueuedWrite): Promise<void> {
+  /** Resolves with whether there was room for it. */
+  private store(write: QueuedWrite): Promise<boolean> {
     const save = (): Promise<void> => this.storage.set(this.keyOf(write), JSON.stringify(write));
-    try {
-      await save().catch(() => this.makeRoom().then(save));
-    } catch {
-      throw new NotStored();
-    }
+    return save()
+      .catch(() => this.makeRoom().then(save))
+      .then(
+        () => true,
+        () => false,
+      );
   }
 
   /** Of two entries with one `writeId`, the later stands. */

@@ -213,6 +213,21 @@ test('two tabs lose no write, also when one is closed while offline', async () =
   expect(await second.shown(a, 'expenses')).toEqual(await b.list('expenses'));
 });
 
+test('writes made together show together, and those that did not fit say so', async () => {
+  const [phone, a] = await setUp(['A']);
+  const counts = [];
+  phone.replica.outbox.writes.subscribe(() => counts.push(phone.pending.length));
+  phone.online = false;
+  phone.storage.capacity = 10_000;
+  const outcomes = await Promise.allSettled(
+    ['', '', 'x'.repeat(10_000)].map((body) =>
+      phone.write(a, 'put', 'notes', { title: 'A', body }),
+    ),
+  );
+  expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'fulfilled', 'rejected']);
+  expect(counts).toEqual([2]);
+});
+
 test('a reply that comes after the app has stopped leaves the write in the outbox', async () => {
   const [phone, a] = await setUp(['A']);
   const reply = gate();
