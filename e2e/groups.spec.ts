@@ -44,6 +44,24 @@ test('acceptance check 1: a new group’s home shows only the tools that were ch
   await expect(heading(page, 'New expense')).toBeVisible();
 });
 
+test('creating again after a lost reply makes one group, as it was last typed', async ({
+  serverUrl,
+  openApp,
+}) => {
+  const ana = await Person.signIn(serverUrl, 'Ana');
+  const page = await openApp(ana, '/groups/new');
+  await page.route('**/api/groups', (route) => route.fetch().then(() => route.abort()));
+  await field(page, 'Group name').fill('Falt');
+  await button(page, 'Create group').click();
+  await expect(page.getByRole('alert')).toContainText('Can’t reach Tallyfolk');
+
+  await page.unrouteAll({ behavior: 'wait' });
+  await field(page, 'Group name').fill('Flat');
+  await button(page, 'Create group').click();
+  await expect(heading(page, 'Flat')).toBeVisible();
+  expect(await groupsOf(ana)).toMatchObject([{ name: 'Flat' }]);
+});
+
 test('acceptance check 8: a tool’s switch locks while saving, and reverts with a toast if that fails', async ({
   formGroup,
   openApp,

@@ -111,6 +111,5 @@ export function MemberCard({ member, balanceMinor }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   standing: { rowGap: SPACE.hair },
-  balance: { flexShrink: 1 },
   setting: { paddingTop: SPACE.small, marginBottom: -SPACE.small, borderTopWidth: 1 },
 });

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
 
+import { positionBetween } from '@/shared/positions';
 import type { InputOf } from '@/shared/records/kinds';
 import type { Category } from '@/shared/records/kinds/expenses';
 import { ownRecordId } from '@/shared/records/own-record-id';
@@ -20,8 +21,9 @@ export type Spending = [
   more?: Partial<InputOf<'expenses'>>,
 ];
 
-/** Leaves room between neighbours, so that moving one rewrites only that one. */
-export const POSITION_STEP = 1000;
+export function positionAt(index: number): number {
+  return positionBetween(0, undefined, index);
+}
 
 export function dayIn(days: number, from = new Date()): string {
   return lightFormat(addDays(from, days), 'yyyy-MM-dd');
@@ -61,7 +63,7 @@ export async function spend(
 
 export async function listShopping(seat: Seat, items: InputOf<'shopping'>[]): Promise<void> {
   for (const [index, item] of items.entries())
-    await seat.put('shopping', { ...item, position: index * POSITION_STEP });
+    await seat.put('shopping', { ...item, position: positionAt(index) });
 }
 
 /** `voters` holds each option's label, and who chose it. */

@@ -4,7 +4,7 @@ import type { InputOf } from '@/shared/records/kinds';
 import { samplePdf, uploadDocument } from '../documents';
 import type { Seat } from '../person';
 import type { Cast } from './cast';
-import { dayIn, holdPoll, POSITION_STEP, spend, split, timeIn } from './parts';
+import { dayIn, holdPoll, positionAt, spend, split, timeIn } from './parts';
 
 const EUROS_PER_YEN = '0.0061';
 
@@ -49,7 +49,7 @@ async function planRoute(planner: Seat): Promise<string[]> {
   const placeIds: string[] = [];
   for (const place of ROUTE) {
     const { id: placeId } = await planner.put('places', place);
-    await planner.put('stops', { placeId, order: placeIds.length * POSITION_STEP });
+    await planner.put('stops', { placeId, order: positionAt(placeIds.length) });
     placeIds.push(placeId);
   }
   return placeIds;

@@ -1,6 +1,7 @@
 import {
   type DefaultSplit,
   type GroupSettings,
+  groupSettingsSchema,
   type MyGroup,
   type NewGroup,
   type Tool,
@@ -19,8 +20,13 @@ async function adopt(replica: Replica, reply: Promise<MyGroup>): Promise<MyGroup
   return group;
 }
 
-export function createGroup(replica: Replica, fields: NewGroup): Promise<MyGroup> {
-  return adopt(replica, replica.api.post('/groups', fields));
+export async function createGroup(replica: Replica, fields: NewGroup): Promise<void> {
+  const made = await adopt(replica, replica.api.post('/groups', fields));
+  // After a lost reply the server holds the first try, and the form may have been edited since.
+  const [held, wanted] = [made, fields].map((group) =>
+    JSON.stringify(groupSettingsSchema.parse(group)),
+  );
+  if (held !== wanted) await new GroupRequests(replica, made.id).edit(fields);
 }
 
 export function joinGroup(replica: Replica, request: JoinRequest): Promise<MyGroup> {
