@@ -54,12 +54,15 @@ export class Session {
     await this.forget();
   }
 
+  /** Pending writes and their files go too, since no sign-in can send them now. */
   async deleteAccount(): Promise<void> {
-    const replica = this.account.get()?.replica;
-    if (!replica) return;
-    await replica.api.delete('/me');
+    const account = this.account.get();
+    if (!account) return;
+    const { api, outbox } = account.replica;
+    await api.delete('/me');
     await this.forget();
-    await replica.outbox.remove(replica.outbox.writes.get());
+    await outbox.remove(outbox.writes.get());
+    await forgetFiles(this.services.files, account);
   }
 
   /** Clears the token and the cached groups. Pending writes wait for this account's next sign-in. */

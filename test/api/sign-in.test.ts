@@ -113,7 +113,7 @@ test('five wrong guesses, even at once, block codes but not the link', async () 
   expect(guesses.filter((code) => code === 'code_refused')).toHaveLength(5);
 
   const { code, token } = await requestMail();
-  expect(await outcome(post('verify', { email, code }))).toBe('too_fast');
+  expect(await outcome(post('verify', { email, code }))).toBe('too_many_guesses');
   expect(await outcome(post('verify', { token }))).toBe('accepted');
 });
 
@@ -122,7 +122,7 @@ test('slow guessing stops at twenty a day', async () => {
     expect(await outcome(post('verify', { email, code: '000000' }))).toBe('code_refused');
     time += 15 * MINUTE_MS;
   }
-  expect(await outcome(post('verify', { email, code: '000000' }))).toBe('too_fast');
+  expect(await outcome(post('verify', { email, code: '000000' }))).toBe('too_many_guesses');
 });
 
 test('an address gets five mails in 15 minutes, and one that fails is not counted', async () => {

@@ -4,7 +4,7 @@ import { and, eq, gt, type SQL } from 'drizzle-orm';
 
 import { mailedCodes } from '@/server/db/schema/accounts';
 import type { Services } from '@/server/services';
-import { Refusal } from '@/shared/errors';
+import { isRefusal, Refusal } from '@/shared/errors';
 import { type CodeProof, SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_MINUTES } from '@/shared/sign-in';
 
 import { type Allowance, refundAttempt, spendAttempt } from '../attempts';
@@ -99,7 +99,11 @@ export async function spendCode(
     { key: `code guesses for ${email}`, limit: 5, windowMs: LIFE_MS },
     { key: `a day's code guesses for ${email}`, limit: 20, windowMs: DAY_MS },
   ];
-  for (const allowance of guesses) await spendAttempt(services, allowance);
+  try {
+    for (const allowance of guesses) await spendAttempt(services, allowance);
+  } catch (error) {
+    throw isRefusal(error, 'too_fast') ? new Refusal('too_many_guesses') : error;
+  }
   const { rowCount } = await services.db
     .delete(mailedCodes)
     .where(
