@@ -59,7 +59,7 @@ test('the production build signs in by mail, splits an expense, and reopens with
   await button(page, 'Continue').click();
 
   await button(page, 'Create your first group').click();
-  await field(page, 'Name').fill('Flat');
+  await field(page, 'Group name').fill('Flat');
   await button(page, 'Create group').click();
   await page.getByRole('tab', { name: 'Expenses' }).click();
 
