@@ -13,13 +13,12 @@ import type { Arrival } from '@/lib/sync/kind-copy';
 // Catching up fetches each kind by itself, and the user should hear of it once.
 const GATHER_MS = 1000;
 
+const PERMISSION_KEY = ['notification-permission'];
+
 /** Whether notifications may be shown. The device is asked once, unless this is refetched. */
 export function useNotificationPermission(): UseQueryResult<boolean> {
   const { notifier } = useServices();
-  return useQuery({
-    queryKey: ['notification-permission'],
-    queryFn: () => notifier?.register() ?? false,
-  });
+  return useQuery({ queryKey: PERMISSION_KEY, queryFn: () => notifier?.register() ?? false });
 }
 
 async function announce(
@@ -27,6 +26,7 @@ async function announce(
   cache: AccountCache,
   notifier: Notifier,
 ): Promise<void> {
+  if (!cache.queries.getQueryData(PERMISSION_KEY)) return;
   for (const group of (await cache.groups.get()) ?? []) {
     const copy = cache.copyOf(group);
     const members = (await copy.members.get())?.items ?? [];
@@ -39,10 +39,10 @@ async function announce(
 export function useNotifications(): void {
   const { notifier, crashReporter } = useServices();
   const { cache } = useAccount().replica;
-  const { data: isAllowed } = useNotificationPermission();
+  useNotificationPermission();
 
   useEffect(() => {
-    if (!notifier || !isAllowed) return undefined;
+    if (!notifier) return undefined;
     const gathered: Arrival[] = [];
     let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -62,5 +62,5 @@ export function useNotifications(): void {
       stopGathering();
       clearTimeout(timer);
     };
-  }, [notifier, isAllowed, cache, crashReporter]);
+  }, [notifier, cache, crashReporter]);
 }

@@ -71,7 +71,7 @@ function PersonCard({ person, memberId, onMatch, waitingText }: PersonProps): Re
         {Object.entries(person.totals).map(([currency, total]) => (
           <Row key={currency} spread wrap gap="tight">
             <Text variant="meta" color="muted">
-              {t('people.inFile')}
+              {t('people.inFile', { currency })}
             </Text>
             <Text variant="meta" color="muted" figures>
               {formatFileTotal(total, currency)}
