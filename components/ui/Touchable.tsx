@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -17,6 +18,17 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   children?: ReactNode;
 }
 
+/** In a browser, Space presses only what has the role of a button unless it is handled here. */
+function pressOnSpace(onPress: () => void): object {
+  return {
+    onKeyDown(event: KeyboardEvent) {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      onPress();
+    },
+  };
+}
+
 export function Touchable({
   label,
   onPress,
@@ -28,6 +40,7 @@ export function Touchable({
   return (
     <Pressable
       {...props}
+      {...(Platform.OS === 'web' && role !== 'button' && !disabled && pressOnSpace(onPress))}
       role={role}
       aria-label={label ?? undefined}
       disabled={disabled}
