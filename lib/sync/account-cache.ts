@@ -127,7 +127,11 @@ export class AccountCache {
 
   async erase(): Promise<void> {
     this.close();
-    await removeCached(this.storage, await this.storage.keys(this.prefix));
+    const sweep = async (): Promise<void> =>
+      removeCached(this.storage, await this.storage.keys(this.prefix));
+    await sweep();
+    // Pieces that were still waiting to be written had no key yet for the first sweep to find.
+    await sweep();
   }
 
   /** The epoch is part of the name, so a restored server's records never mix with older ones. */

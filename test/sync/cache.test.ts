@@ -146,6 +146,17 @@ test('removal clears the copy and its cursors, so a member who comes back gets e
   expect(await titlesOn(phone, b)).toEqual(['First', 'Second']);
 });
 
+test('signing out in the middle of a download leaves nothing of it on the device', async () => {
+  const { a, phone } = await setUp();
+  const disk = gate();
+  phone.beforeDisk = (method) => ({ update: disk.wait, remove: disk.open })[method]?.();
+  await a.put('tasks', { title: 'Private' });
+  const syncing = phone.sync();
+  await disk.reached;
+  await Promise.all([phone.replica.cache.erase(), syncing]);
+  expect([...phone.storage.values]).toEqual([]);
+});
+
 test.each([
   ['has gone missing', (values, key) => values.delete(key)],
   ['cannot be read', (values, key) => values.set(key, '[{"id":')],

@@ -75,7 +75,8 @@ async function live(seed, phones, groups) {
 
   onEvent = undefined;
   await Promise.all([...phones.map((phone) => phone.reconnect()), ...underWay]);
-  await Promise.all(phones.map((phone) => phone.sync()));
+  // One round sends what the last lost request held up, and the next one fetches that.
+  for (let round = 0; round < 2; round++) await Promise.all(phones.map((phone) => phone.sync()));
   return writes;
 }
 
