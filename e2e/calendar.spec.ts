@@ -46,6 +46,17 @@ test('an all-day event shows on each of its days, on both sides of the date line
   await button(anaPage, /Day 2 of 3/).click();
   await expect(button(anaPage, 'Open in Maps')).toBeVisible();
   await expectAccessible(anaPage);
+
+  await button(anaPage, 'Plan the itinerary').click();
+  await button(anaPage, 'Add the first stop').click();
+  await button(anaPage, /^Innsbruck/).click();
+  await expect(button(anaPage, 'Remove stop Innsbruck')).toBeVisible();
+  await button(anaPage, 'Clear Event').click();
+  await expect(button(anaPage, 'Event: Whole trip')).toBeVisible();
+  await expect(text(anaPage, 'No stops yet')).toBeVisible();
+  await button(anaPage, 'Back').click();
+  await expect(button(anaPage, 'Open the itinerary')).toBeVisible();
+
   await button(anaPage, 'Delete event').click();
   await button(anaPage, 'Delete').click();
   await expect(text(benPage, 'Nothing coming up')).toBeVisible();

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { EventField } from '@/components/documents/EventField';
 import { GroupScreen } from '@/components/group/GroupScreen';
 import { Card } from '@/components/ui/Card';
 import { DragList } from '@/components/ui/DragList';
@@ -15,7 +16,6 @@ import { useRecord } from '@/hooks/useRecords';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { positionBetween } from '@/shared/positions';
 
-import { ItinerarySwitcher } from './ItinerarySwitcher';
 import { MapView } from './MapView';
 import { PlacePicker } from './PlacePicker';
 import { SpotItem } from './SpotItem';
@@ -88,7 +88,13 @@ export function ItineraryScreen(): ReactNode {
   return (
     <GroupScreen title={t('title')} parent="map" add={{ label: t('add'), onPress: pick }}>
       <Column fill={visits.length > 0} style={styles.above}>
-        <ItinerarySwitcher event={event} onChange={(id) => router.setParams({ eventId: id })} />
+        <EventField
+          label={t('event')}
+          hideLabel
+          noneText={t('wholeTrip')}
+          value={eventId}
+          onChange={(id) => router.setParams({ eventId: id ?? undefined })}
+        />
         {visits.length > 0 && <MapView key={eventId} style={styles.map} spots={places} isRoute />}
       </Column>
       <Column fill>
