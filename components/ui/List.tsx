@@ -1,16 +1,17 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { Activity, type ReactElement, type ReactNode, type RefObject, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACE } from '@/constants/layout';
+import { useCoveredList } from '@/hooks/useCoveredList';
 import type { Load } from '@/hooks/useLoad';
 
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { LoadState } from './LoadState';
 
 export interface ListProps<Entry> {
-  ref?: Ref<FlashListRef<Entry>>;
+  ref?: RefObject<FlashListRef<Entry> | null>;
   items: readonly Entry[];
   renderItem(item: Entry, index: number): ReactElement;
   /** Rows of one type are recycled for each other. */
@@ -43,31 +44,36 @@ export function List<Entry extends { id: string }>({
   bare,
   ref,
 }: ListProps<Entry>): ReactNode {
+  const ownRef = useRef<FlashListRef<Entry>>(null);
+  const listRef = ref ?? ownRef;
+  const isCovered = useCoveredList(listRef);
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.between;
   if (load && load.status !== 'ready') return <LoadState load={load} onRetry={onRetry} />;
   return (
-    <FlashList
-      ref={ref}
-      data={items}
-      keyExtractor={({ id }) => id}
-      getItemType={typeOf}
-      renderItem={({ item, index }) => (
-        <View style={bare ? styles.bareRow : styles.row}>{renderItem(item, index)}</View>
-      )}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
-      ListEmptyComponent={empty && <EmptyState {...empty} />}
-      ListFooterComponent={footer}
-      onEndReached={onEndReached}
-      maintainVisibleContentPosition={FOLLOW_TOP}
-      keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
-      contentContainerStyle={{
-        paddingHorizontal: bare ? 0 : SPACE.gutter,
-        paddingTop: SPACE.small,
-        paddingBottom,
-      }}
-    />
+    <Activity mode={isCovered ? 'hidden' : 'visible'}>
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={({ id }) => id}
+        getItemType={typeOf}
+        renderItem={({ item, index }) => (
+          <View style={bare ? styles.bareRow : styles.row}>{renderItem(item, index)}</View>
+        )}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={empty && <EmptyState {...empty} />}
+        ListFooterComponent={footer}
+        onEndReached={onEndReached}
+        maintainVisibleContentPosition={FOLLOW_TOP}
+        keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
+        contentContainerStyle={{
+          paddingHorizontal: bare ? 0 : SPACE.gutter,
+          paddingTop: SPACE.small,
+          paddingBottom,
+        }}
+      />
+    </Activity>
   );
 }
 
