@@ -2,7 +2,6 @@ const MEGABYTE = 1024 * 1024;
 
 export const LIMITS = {
   amountMinor: 99_999_999,
-  shareCount: 1_000_000,
   peoplePerGroup: 50,
   recordsPerKind: 20_000,
   groupNameLength: 40,

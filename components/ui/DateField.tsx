@@ -1,21 +1,20 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import { lazy, type ReactNode, Suspense, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { lazyHook } from '@/hooks/useLazy';
 import { dateOf, dayOf, formatDate, formatDay, today } from '@/lib/format/dates';
 
 import type { FieldProps } from './Field';
 import type { PickerProps } from './PaperPickers';
 import { PickerField } from './PickerField';
 
-const loadPickers = (): Promise<{ default: (props: PickerProps) => ReactNode }> =>
-  import('./PaperPickers');
-const PaperPickers = lazy(loadPickers);
+const usePickers = lazyHook(() => import('./PaperPickers'));
 
 /** A date or time picker. Its code is fetched when a form shows it, ahead of any loss of signal. */
 export function Picker({ visible, ...props }: PickerProps & { visible: boolean }): ReactNode {
-  useEffect(() => void loadPickers().catch(() => undefined), []);
-  return <Suspense>{visible && <PaperPickers {...props} />}</Suspense>;
+  const { part } = usePickers();
+  return visible && part && <part.PaperPickers {...props} />;
 }
 
 interface DateFieldProps extends FieldProps {

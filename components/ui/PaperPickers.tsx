@@ -21,13 +21,7 @@ export interface PickerProps {
   onClose(): void;
 }
 
-export default function PaperPickers({
-  mode,
-  label,
-  value,
-  onPick,
-  onClose,
-}: PickerProps): ReactNode {
+export function PaperPickers({ mode, label, value, onPick, onClose }: PickerProps): ReactNode {
   const { t } = useTranslation();
   const [{ firstWeekday, uses24hourClock }] = getCalendars();
   const common = { visible: true, locale: 'en', label, onDismiss: onClose };
