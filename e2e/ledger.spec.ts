@@ -108,3 +108,22 @@ test('edits and deletes can be undone, restored later, and read offline in the h
   await page.context().setOffline(false);
   await expect.poll(() => ben.balances()).toEqual([1250, -1250]);
 });
+
+test('a long ledger keeps its place, and mounts few rows, under another screen', async ({
+  formGroup,
+  openApp,
+}) => {
+  const [ana] = await formGroup(['Ana']);
+  for (let bill = 1; bill <= 100; bill++) await ana.pay(100, [ana], { title: `Bill ${bill}` });
+  const page = await openApp(ana.person, `${ana.path}/expenses`);
+  await text(page, 'Bill 100').hover();
+  await page.mouse.wheel(0, 1700);
+
+  await text(page, 'Bill 80').click();
+  await button(page, 'Edit').click();
+  await fillIn(page, { Title: 'Gas bill' });
+  await saveAndClose(page);
+  expect(await page.getByText(/^Bill \d+$/).count()).toBeLessThan(40);
+  await button(page, 'Back').click();
+  await expect(text(page, 'Gas bill')).toBeInViewport();
+});

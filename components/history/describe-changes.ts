@@ -1,8 +1,9 @@
+import type { ParseKeys } from 'i18next';
+
 import { shareBasis } from '@/components/ledger/share-basis';
 import type { LedgerWords } from '@/components/ledger/useLedgerWords';
 import { dateOf, formatDate } from '@/lib/format/dates';
 import { i18n } from '@/lib/i18n';
-import type { en } from '@/locales/en';
 import { isRepayment, type MoneyRecord } from '@/shared/money/timeline';
 import type { Expense } from '@/shared/records/kinds/expenses';
 
@@ -20,7 +21,7 @@ interface Fact {
   value: string | undefined;
 }
 
-type FieldName = keyof typeof en.ledger.fields;
+type FieldKey = Extract<ParseKeys<'ledger'>, `fields.${string}`>;
 
 const t = i18n.getFixedT(null, 'ledger');
 
@@ -32,19 +33,19 @@ function shortened(value: string | undefined): string | undefined {
 }
 
 function fieldsOf(record: MoneyRecord, words: Wording): [key: string, Fact][] {
-  const field = (name: FieldName, value: string | undefined): [string, Fact] => [
-    name,
-    { label: t(`fields.${name}`), value },
+  const field = (key: FieldKey, value: string | undefined): [string, Fact] => [
+    key,
+    { label: t(key), value },
   ];
   const common = [
-    field('amount', words.money(record.amountMinor)),
-    field('date', formatDate(dateOf(record.date), 'dayWithYear')),
+    field('fields.amount', words.money(record.amountMinor)),
+    field('fields.date', formatDate(dateOf(record.date), 'dayWithYear')),
   ];
   if (isRepayment(record)) {
     return [
       ...common,
-      field('payer', words.shortName(record.fromId)),
-      field('receiver', words.shortName(record.toId)),
+      field('fields.payer', words.shortName(record.fromId)),
+      field('fields.receiver', words.shortName(record.toId)),
     ];
   }
   const payers = record.payers.map(({ memberId, paidMinor }) =>
@@ -54,14 +55,14 @@ function fieldsOf(record: MoneyRecord, words: Wording): [key: string, Fact][] {
     ),
   );
   return [
-    field('title', t('changes.quoted', { text: record.title })),
-    field('kind', t(`kinds.${record.kind}`)),
+    field('fields.title', t('changes.quoted', { text: record.title })),
+    field('fields.kind', t(`kinds.${record.kind}`)),
     ...common,
-    field('foreign', record.foreign ? words.foreign(record.foreign) : undefined),
-    field('category', i18n.t(`categories.${record.category}`)),
-    field('payer', payers.join(', ')),
-    field('note', record.note ? t('changes.quoted', { text: record.note }) : undefined),
-    field('split', t(`changes.splitModes.${record.splitMode}`)),
+    field('fields.foreign', record.foreign ? words.foreign(record.foreign) : undefined),
+    field('fields.category', i18n.t(`categories.${record.category}`)),
+    field('fields.payer', payers.join(', ')),
+    field('fields.note', record.note ? t('changes.quoted', { text: record.note }) : undefined),
+    field('fields.split', t(`changes.splitModes.${record.splitMode}`)),
     ...sharesOf(record, words),
   ];
 }
