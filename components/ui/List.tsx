@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { Activity, type ReactElement, type ReactNode, type RefObject, useRef } from 'react';
+import { type ReactElement, type ReactNode, type RefObject, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,7 @@ import type { Load } from '@/hooks/useLoad';
 
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { LoadState } from './LoadState';
+import { Paused } from './Paused';
 
 export interface ListProps<Entry> {
   ref?: RefObject<FlashListRef<Entry> | null>;
@@ -50,7 +51,7 @@ export function List<Entry extends { id: string }>({
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.between;
   if (load && load.status !== 'ready') return <LoadState load={load} onRetry={onRetry} />;
   return (
-    <Activity mode={isCovered ? 'hidden' : 'visible'}>
+    <Paused when={isCovered}>
       <FlashList
         ref={listRef}
         data={items}
@@ -73,7 +74,7 @@ export function List<Entry extends { id: string }>({
           paddingBottom,
         }}
       />
-    </Activity>
+    </Paused>
   );
 }
 
