@@ -2,6 +2,7 @@ import account from './account.json';
 import billing from './billing.json';
 import calendar from './calendar.json';
 import common from './common.json';
+import controls from './controls.json';
 import crash from './crash.json';
 import currencies from './currencies.json';
 import documents from './documents.json';
@@ -23,6 +24,7 @@ export const en = {
   account,
   billing,
   calendar,
+  controls,
   crash,
   currencies,
   documents,

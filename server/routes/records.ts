@@ -5,14 +5,18 @@ import { Refusal } from '@/shared/errors';
 import { id } from '@/shared/fields';
 import { parseOrRefuse } from '@/shared/issues';
 import { type Kind, KINDS } from '@/shared/records/kinds';
-import { type WriteAction, writeStampSchema } from '@/shared/records/write';
+import { type RecordPage, type WriteAction, writeStampSchema } from '@/shared/records/write';
 
+import { addProgress } from '../lib/documents/add-progress';
 import { applyWrite } from '../lib/records/apply-write';
 import { readPage } from '../lib/records/read-records';
 import { accessOf } from '../middleware/guards';
 import type { Feature } from './feature';
 
 const listQuery = z.object({ since: z.coerce.number().int().min(0).default(0) });
+
+/** Fields that follow from other records, and so are added to each reply and never stored. */
+const COMPLETERS: Partial<Record<Kind, typeof addProgress>> = { 'document-requests': addProgress };
 
 /** The `:id` in a URL. One that is no UUID names nothing. */
 export function idInUrl(request: Request): string {
@@ -31,24 +35,28 @@ export const recordRoutes: Feature = ({ group }, services) => {
       );
       const fields =
         action === 'put' || action === 'patch' ? (request.body as Record<string, unknown>) : {};
-      response.json(
-        await applyWrite(services, accessOf(response), {
-          ...stamp,
-          kind,
-          id: recordId,
-          action,
-          fields,
-        }),
-      );
+      const access = accessOf(response);
+      const record = await applyWrite(services, access, {
+        ...stamp,
+        kind,
+        id: recordId,
+        action,
+        fields,
+      });
+      const completed = await COMPLETERS[kind]?.(services, access.group.id, [record]);
+      response.json(completed?.[0] ?? record);
     };
   }
 
   for (const kind of KINDS) {
     group.get(`/${kind}`, async (request, response) => {
       const { since } = parseOrRefuse(listQuery, request.query);
-      response
-        .type('json')
-        .send(await readPage(services.pool, accessOf(response).group, kind, since));
+      const access = accessOf(response);
+      const json = await readPage(services.pool, access.group, kind, since);
+      const complete = COMPLETERS[kind];
+      if (!complete) return void response.type('json').send(json);
+      const page = JSON.parse(json) as RecordPage;
+      response.json({ ...page, items: await complete(services, access.group.id, page.items) });
     });
     group
       .route(`/${kind}/:id`)
