@@ -2,9 +2,6 @@ import { z } from 'zod';
 
 import { LIMITS } from './limits';
 
-// Zod would otherwise compile schemas with `new Function`, which the web build's policy forbids.
-z.config({ jitless: true });
-
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
 

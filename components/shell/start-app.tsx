@@ -1,4 +1,5 @@
 import '@/lib/i18n';
+import '@/lib/zod-config';
 
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';

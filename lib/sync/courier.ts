@@ -12,6 +12,11 @@ function laneOf({ groupId, file }: QueuedWrite): string {
   return file ? `${groupId}/uploads` : groupId;
 }
 
+/** An upload that is called off is followed by a delete, in case it had arrived after all. */
+function isMoot({ kind, action }: QueuedWrite, error: unknown): boolean {
+  return kind === 'documents' && action === 'delete' && isRefusal(error, 'not_found');
+}
+
 /** Carries the outbox to the server: each group's writes in order, one at a time. */
 export class Courier {
   private readonly busyLanes = new Map<string, Promise<void>>();
@@ -69,6 +74,7 @@ export class Courier {
       // Once stopped, the cache stores nothing, so the write stays for the next start.
       if (!this.stopped) await this.outbox.remove([write]);
     } catch (error) {
+      if (isMoot(write, error)) return this.outbox.remove([write]);
       const givesUp =
         isFinal(error) || (isRefusal(error, 'internal') && (await this.failsAlone(write)));
       if (!givesUp || this.stopped) throw error;
