@@ -21,6 +21,8 @@ function startExpo(serverUrl: string): void {
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
         ...(!process.stdout.isTTY && { EXPO_UNSTABLE_HEADLESS: '1' }),
+        // Metro cannot serve on-demand chunks from above its project root, where the app is.
+        EXPO_NO_METRO_LAZY: '1',
         ...process.env,
         EXPO_PUBLIC_DEV_SERVER_URL: serverUrl,
       },
