@@ -1,5 +1,9 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Jest cannot run `import()` itself.
-  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+  env: {
+    // Leaves out the Paper components that the app does not use.
+    production: { plugins: ['react-native-paper/babel'] },
+    // Jest cannot run `import()` itself.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };

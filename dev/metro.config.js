@@ -1,5 +1,5 @@
 const path = require('node:path');
 
-const { getDefaultConfig } = require('expo/metro-config');
+const metroConfig = require('../scripts/metro-config');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
+module.exports = { ...metroConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
