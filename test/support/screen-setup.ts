@@ -12,6 +12,11 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('react-native-webview', () => ({ WebView: jest.requireActual('react-native').View }));
 
 // Nothing is laid out here, so FlashList is told the sizes.
