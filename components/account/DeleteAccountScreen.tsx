@@ -2,7 +2,7 @@ import { router, useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BalanceWords } from '@/components/money/BalanceWords';
+import { BalanceLine } from '@/components/members/MemberBalance';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/Icon';
@@ -34,11 +34,10 @@ function OpenBalances(): ReactNode {
   return (
     <Section title={t('deletion.unsettled')}>
       {unsettled.map(({ id, name, balanceMinor, currency }) => (
-        <Card key={id} onPress={() => router.push(groupHref(id))}>
-          <Item
-            title={name}
-            trailing={<BalanceWords whose="mine" balanceMinor={balanceMinor} currency={currency} />}
-          />
+        <Card key={id} onPress={() => router.navigate(groupHref(id))}>
+          <Item title={name}>
+            <BalanceLine whose="mine" balanceMinor={balanceMinor} currency={currency} />
+          </Item>
         </Card>
       ))}
     </Section>

@@ -54,7 +54,7 @@ export function ProfileScreen(): ReactNode {
             title={t(`profile.${plan}`)}
             subtitle={t(`profile.${plan}Hint`)}
             trailing={chevron}
-            onPress={() => router.push('/upgrade')}
+            onPress={() => router.navigate('/upgrade')}
           />
           <NotificationsRow />
         </Card>
@@ -71,7 +71,7 @@ export function ProfileScreen(): ReactNode {
             label={t('deletion.title')}
             look="plain"
             tone="error"
-            onPress={() => router.push('/delete-account')}
+            onPress={() => router.navigate('/delete-account')}
           />
         </Column>
       </ScreenBody>

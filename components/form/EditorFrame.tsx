@@ -1,8 +1,6 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { type ReactNode, type Ref, useEffect } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,7 +14,8 @@ import { Text } from '@/components/ui/Text';
 import { SPACE, TOUCH_SIZE } from '@/constants/layout';
 import type { EditorExit } from '@/hooks/useEditorExit';
 import { useTheme } from '@/hooks/useTheme';
-import { confirm } from '@/lib/confirm';
+
+import { useLeaveQuestion } from './useLeaveQuestion';
 
 export interface EditorFrameProps {
   title: string;
@@ -36,29 +35,6 @@ export interface EditorFrameProps {
 }
 
 const SAVE_BAR_HEIGHT = 76;
-
-function useLeaveQuestion(isDirty: boolean, exit: EditorExit): void {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  usePreventRemove(isDirty, async ({ data }) => {
-    const question = {
-      title: t('editor.discardTitle'),
-      message: t('editor.discardHint'),
-      confirmLabel: t('editor.discard'),
-      cancelLabel: t('editor.keepEditing'),
-      destructive: true,
-    };
-    if (exit.isFinished() || (await confirm(question))) navigation.dispatch(data.action);
-  });
-
-  useEffect(() => {
-    if (Platform.OS !== 'web' || !isDirty) return undefined;
-    const ask = (event: Event): void => event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
-  }, [isDirty]);
-}
 
 export function EditorFrame({
   title,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { LoadState } from '@/components/ui/LoadState';
+import { Notice } from '@/components/ui/Notice';
 import { KIND_REGISTRY } from '@/constants/tools';
 import { useGroup } from '@/context/GroupContext';
 import { useAction } from '@/hooks/useAction';
@@ -61,9 +62,10 @@ export function RecordEditor<K extends Kind, Draft extends FieldValues, Output>(
   scrollRef,
   children,
 }: Props<K, Draft, Output>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'groups']);
   const { group, href } = useGroup();
-  const exit = useEditorExit(href(KIND_REGISTRY[editing.kind].tool));
+  const { tool } = KIND_REGISTRY[editing.kind];
+  const exit = useEditorExit(href(tool));
   const writer = useRecordWriter(editing.kind);
   const { isDirty, errors } = useFormState({ control: form.control });
 
@@ -99,6 +101,9 @@ export function RecordEditor<K extends Kind, Draft extends FieldValues, Output>(
         )
       }
     >
+      {!group.tools.includes(tool) && (
+        <Notice message={t('groups:toolTurnedOff', { tool: t(`tools.${tool}`) })} />
+      )}
       {children}
     </EditorFrame>
   );

@@ -43,7 +43,7 @@ export function ToolSection({
     onPress: () => router.navigate(href(tool)),
   };
   const content = isEmpty ? (
-    <Card onPress={() => router.push(href(addPath))}>
+    <Card onPress={() => router.navigate(href(addPath))}>
       <Item {...empty} leading={<IconDisc name={icon} />} />
     </Card>
   ) : (

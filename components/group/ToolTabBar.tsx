@@ -12,7 +12,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { IconName } from '@/constants/icons';
 import { COLUMN, SPACE } from '@/constants/layout';
 import { TOOL_REGISTRY } from '@/constants/tools';
-import { useGroup } from '@/context/GroupContext';
 import { useTheme } from '@/hooks/useTheme';
 import type { Tool } from '@/shared/groups';
 
@@ -43,10 +42,14 @@ function Tab({
 }
 
 /** The enabled tools and nothing else. Past five, four and "More". */
-export function ToolTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+export function ToolTabBar({
+  state,
+  navigation,
+  insets,
+  tools,
+}: BottomTabBarProps & { tools: readonly Tool[] }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { tools } = useGroup().group;
   const [moreOpen, setMoreOpen] = useState(false);
   if (tools.length === 0) return null;
 

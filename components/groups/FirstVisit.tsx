@@ -23,7 +23,7 @@ export function FirstVisit(): ReactNode {
           icon="people-outline"
           title={t('list.emptyTitle')}
           hint={t('list.emptyHint')}
-          action={{ label: t('list.emptyAction'), onPress: () => router.push(NEW_GROUP_HREF) }}
+          action={{ label: t('list.emptyAction'), onPress: () => router.navigate(NEW_GROUP_HREF) }}
         >
           <JoinButton />
         </EmptyState>

@@ -37,7 +37,7 @@ export function GroupCard({ group }: { group: MyGroup }): ReactNode {
       <CoverCard
         type={group.type}
         overlay={open && <AvatarStack />}
-        onPress={() => router.push(groupHref(group.id))}
+        onPress={() => router.navigate(groupHref(group.id))}
       >
         <Row wrap style={styles.summary}>
           <IconDisc name={GROUP_ICONS[group.type]} size={40} />

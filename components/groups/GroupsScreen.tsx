@@ -24,7 +24,7 @@ function ProfileButton(): ReactNode {
   return (
     <Touchable
       label={t('list.profile')}
-      onPress={() => router.push('/profile')}
+      onPress={() => router.navigate('/profile')}
       style={styles.profile}
     >
       <Avatar name={displayName} avatarUrl={avatarUrl} size={TOUCH_SIZE} />
@@ -48,7 +48,7 @@ export function GroupsScreen(): ReactNode {
     <Screen
       title={t('list.title')}
       actions={<ProfileButton />}
-      add={{ label: t('form.newTitle'), onPress: () => router.push(NEW_GROUP_HREF) }}
+      add={{ label: t('form.newTitle'), onPress: () => router.navigate(NEW_GROUP_HREF) }}
     >
       {load.status === 'ready' && groups.length === 0 ? (
         <FirstVisit />

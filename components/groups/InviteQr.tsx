@@ -1,11 +1,12 @@
-import { lazy, type ReactNode, Suspense } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BRAND } from '@/constants/colors';
 import { RADIUS, SPACE } from '@/constants/layout';
+import { lazyHook } from '@/hooks/useLazy';
 
-const QrCode = lazy(() => import('react-native-qrcode-svg'));
+const useQrLibrary = lazyHook(() => import('react-native-qrcode-svg'));
 
 const CODE_SIZE = 168;
 const FRAME_SIZE = CODE_SIZE + 2 * SPACE.inside;
@@ -13,11 +14,12 @@ const FRAME_SIZE = CODE_SIZE + 2 * SPACE.inside;
 /** Dark on white in both themes, since some cameras cannot read an inverted code. */
 export function InviteQr({ link }: { link: string }): ReactNode {
   const { t } = useTranslation('groups');
+  const QrCode = useQrLibrary().part?.default;
   return (
     <View accessible role="img" aria-label={t('invite.qr')} style={styles.frame}>
-      <Suspense>
+      {QrCode && (
         <QrCode value={link} size={CODE_SIZE} color={BRAND.ink} backgroundColor={BRAND.white} />
-      </Suspense>
+      )}
     </View>
   );
 }

@@ -14,7 +14,7 @@ export function JoinButton(): ReactNode {
       icon="key-outline"
       look="tinted"
       tone="secondary"
-      onPress={() => router.push(joinHref())}
+      onPress={() => router.navigate(joinHref())}
     />
   );
 }

@@ -20,7 +20,7 @@ export function LinkItem({ icon, tone, href, ...words }: Props): ReactNode {
       {...words}
       leading={<IconDisc name={icon} tone={tone} size={40} />}
       trailing={<Icon name="chevron-forward" size={18} color="muted" />}
-      onPress={() => router.push(href)}
+      onPress={() => router.navigate(href)}
     />
   );
 }

@@ -8,5 +8,5 @@ import { isRefusal } from '@/shared/errors';
 export function upgradeOrShowError(error: unknown): void {
   if (!isRefusal(error, 'group_limit')) return showError(error);
   Keyboard.dismiss();
-  router.push('/upgrade?reason=groups');
+  router.navigate('/upgrade?reason=groups');
 }

@@ -30,7 +30,7 @@ export function HomeScreen(): ReactNode {
   const { group, isOwner, href } = useGroup();
   const [adding, setAdding] = useState(false);
   const hasTools = group.tools.length > 0;
-  const openSettings = (): void => router.push(href('edit'));
+  const openSettings = (): void => router.navigate(href('edit'));
   return (
     <Screen
       title={group.name}

@@ -29,7 +29,11 @@ export function PeopleBanner(): ReactNode {
     );
   }
   return (
-    <CoverCard type={type} overlay={<AvatarStack />} onPress={() => router.push(href('members'))}>
+    <CoverCard
+      type={type}
+      overlay={<AvatarStack />}
+      onPress={() => router.navigate(href('members'))}
+    >
       <Row>
         <Column fill>
           <Text variant="label">

@@ -21,7 +21,7 @@ export function AddPeopleButtons(): ReactNode {
           {...look}
           label={t('invite')}
           icon="paper-plane-outline"
-          onPress={() => router.push(href('invite'))}
+          onPress={() => router.navigate(href('invite'))}
         />
       )}
       <Button

@@ -16,7 +16,7 @@ import { useGroupRequests } from '@/hooks/useGroupRequests';
 import { useMyBalance } from '@/hooks/useMyBalance';
 import { useWatched } from '@/hooks/useWatched';
 import { showToast } from '@/lib/toast';
-import { canOwn, possibleOwners } from '@/shared/members';
+import { possibleOwners } from '@/shared/members';
 
 import { MemberBalance } from './MemberBalance';
 
@@ -45,7 +45,7 @@ function LeaveChoices({ onClose }: { onClose(): void }): ReactNode {
   function detour(label: string, path: string): ReactNode {
     const open = (): void => {
       onClose();
-      router.push(href(path));
+      router.navigate(href(path));
     };
     return <Button label={label} look="tinted" tone="secondary" onPress={open} />;
   }
@@ -107,7 +107,7 @@ function HandOverFirst(): ReactNode {
 export function LeaveSheet({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation('members');
   const { group, members, isOwner } = useGroup();
-  const othersHaveAccounts = members.filter(canOwn).length > 1;
+  const othersHaveAccounts = possibleOwners(members).length > 0;
   return (
     <Sheet visible title={t('leave.title', { group: group.name })} onClose={onClose}>
       {isOwner && othersHaveAccounts ? <HandOverFirst /> : <LeaveChoices onClose={onClose} />}

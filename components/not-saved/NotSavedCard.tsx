@@ -100,7 +100,7 @@ export function NotSavedCard({ entry, group }: Props): ReactNode {
       ) : null}
       <Row wrap gap="small">
         {editorHref && isToolOn
-          ? button('reopen', () => router.push(editorHref))
+          ? button('reopen', () => router.navigate(editorHref))
           : enteredText !== '' && button('read', () => setReading(true))}
         {group && isWorthRetrying(entry) && button('retry', retry.run)}
         {group && refusal.code === 'newer_version' && button('overrule', overrule.run)}

@@ -102,7 +102,7 @@ export async function seedTrip(cast: Cast): Promise<void> {
     end: timeIn(10, '02:50'),
     notes: 'Meet at the check-in desks at 11:00.',
   });
-  await tomas.put('events', {
+  const hotSprings = await tomas.put('events', {
     title: 'Hot springs in Hakone',
     allDay: true,
     start: dayIn(14),
@@ -119,6 +119,11 @@ export async function seedTrip(cast: Cast): Promise<void> {
     maya,
     { title: 'Flight booking', kind: 'ticket', eventId: flight.id },
     samplePdf('Five seats to Tokyo Haneda'),
+  );
+  await uploadDocument(
+    tomas,
+    { title: 'Ryokan reservation', kind: 'reservation', eventId: hotSprings.id },
+    samplePdf('Two rooms in Hakone, with dinner'),
   );
   await hana.put('document-requests', {
     title: 'Travel insurance',

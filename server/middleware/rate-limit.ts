@@ -1,10 +1,15 @@
-import type { RequestHandler } from 'express';
-import { rateLimit } from 'express-rate-limit';
+import type { Request, RequestHandler } from 'express';
+import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 
 import { Refusal } from '@/shared/errors';
 
 import { MINUTE_MS } from '../lib/time';
 import { callerOf } from './guards';
+
+/** The caller's IPv4 address or IPv6 block, which guesses are counted against. */
+export function networkOf(request: Request): string {
+  return ipKeyGenerator(request.ip ?? '');
+}
 
 export function perUserLimit(requestsPerMinute: number): RequestHandler {
   return rateLimit({

@@ -1,5 +1,4 @@
 import type { Request, Response } from 'express';
-import { ipKeyGenerator } from 'express-rate-limit';
 
 import { joinSchema } from '@/shared/invites';
 import { parseOrRefuse } from '@/shared/issues';
@@ -8,10 +7,11 @@ import { changeAsOwner } from '../lib/groups/access';
 import { liveInvite, replaceInvite } from '../lib/groups/invites';
 import { type Invitee, joinGroup, previewInvite } from '../lib/groups/join';
 import { accessOf, callerOf } from '../middleware/guards';
+import { networkOf } from '../middleware/rate-limit';
 import type { Feature } from './feature';
 
 function inviteeOf(request: Request, response: Response): Invitee {
-  return { userId: callerOf(response).userId, address: ipKeyGenerator(request.ip ?? '') };
+  return { userId: callerOf(response).userId, address: networkOf(request) };
 }
 
 export const inviteRoutes: Feature = ({ user, group }, services) => {

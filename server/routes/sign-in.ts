@@ -1,6 +1,3 @@
-import type { Request } from 'express';
-import { ipKeyGenerator } from 'express-rate-limit';
-
 import { parseOrRefuse } from '@/shared/issues';
 import {
   codeProofSchema,
@@ -17,11 +14,8 @@ import { bearerToken, endSession, extendSession } from '../lib/accounts/sessions
 import { signInAs } from '../lib/accounts/sign-in';
 import { findOrCreateUser, getUser } from '../lib/accounts/users';
 import { callerOf } from '../middleware/guards';
+import { networkOf } from '../middleware/rate-limit';
 import type { Feature } from './feature';
-
-function networkOf(request: Request): string {
-  return ipKeyGenerator(request.ip ?? '');
-}
 
 export const signInRoutes: Feature = ({ open, user }, services) => {
   open.post('/auth/request-link', async (request, response) => {

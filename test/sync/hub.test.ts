@@ -6,6 +6,7 @@ import { WebSocket } from 'ws';
 
 import { startDevServer } from '@/dev/server/start-dev-server';
 import { signalrRealtime } from '@/lib/realtime/signalr';
+import { MOST_SOCKETS_PER_USER } from '@/server/lib/realtime/hub';
 import { TOPIC_OF_EVENT } from '@/shared/events';
 
 import { formGroup } from '../support/groups';
@@ -123,4 +124,16 @@ test('the app reconnects after an outage, catches up, and follows the group live
 
   await a.removeMember(b);
   await expect.poll(() => [...phone.storage.values].join()).not.toContain(a.group.id);
+});
+
+test('one account cannot hold sockets without end', async () => {
+  const [a, b] = await formGroup(server.url, ['A', 'B']);
+  function connect({ person }) {
+    const socket = new WebSocket(`${server.url}/hub?access_token=${person.token}`);
+    onTestFinished(() => socket.terminate());
+    return once(socket, 'open');
+  }
+  await Promise.all(Array.from({ length: MOST_SOCKETS_PER_USER }, () => connect(a)));
+  await expect(connect(a)).rejects.toThrow('429');
+  await connect(b);
 });

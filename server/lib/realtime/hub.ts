@@ -10,6 +10,7 @@ import type { BusMessage } from './bus';
 import { eventFrame, SignalrSocket } from './signalr-socket';
 
 export const HUB_PATH = '/hub';
+export const MOST_SOCKETS_PER_USER = 100;
 const KEEP_ALIVE_MS = 15_000;
 
 /**
@@ -52,6 +53,8 @@ export function attachHub(server: Server, services: Services): () => void {
       url.searchParams.get('access_token') ?? bearerToken(request.headers.authorization);
     const caller = await findCaller(services, token);
     if (!caller) return refuse(stream, 401);
+    const openSockets = sessionsBySocketByUser.get(caller.userId)?.size ?? 0;
+    if (openSockets >= MOST_SOCKETS_PER_USER) return refuse(stream, 429);
     upgrader.handleUpgrade(request, stream, head, (webSocket) => admit(webSocket, caller));
   }
 

@@ -1,28 +1,28 @@
-import { Redirect, Stack, useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { GroupGate } from '@/components/group/GroupGate';
+import { ToolGate } from '@/components/group/ToolGate';
 import { stackOptions } from '@/components/shell/stack-options';
-import { useGroup } from '@/context/GroupContext';
-import { TOOLS } from '@/shared/groups';
 
-/** Closes every screen in the folder of a tool that is turned off. */
-function ToolGate({ routeName, children }: { routeName: string; children: ReactNode }): ReactNode {
-  const { group, href } = useGroup();
-  const tool = TOOLS.find((name) => routeName.startsWith(`${name}/`));
-  return tool && !group.tools.includes(tool) ? <Redirect href={href()} /> : children;
-}
-
+/**
+ * Gates wrap screens and never a navigator, so the tabs bring their own. If a navigator mounts
+ * late, the router rewrites the address to its first file, and the next reload opens that.
+ */
 export default function GroupLayout(): ReactNode {
   const { groupId } = useLocalSearchParams<{ groupId: string }>();
   return (
-    <GroupGate groupId={groupId}>
-      <Stack
-        screenOptions={stackOptions}
-        screenLayout={({ route, children }) => (
-          <ToolGate routeName={route.name}>{children}</ToolGate>
-        )}
-      />
-    </GroupGate>
+    <Stack
+      screenOptions={stackOptions}
+      screenLayout={({ route, children }) =>
+        route.name === '(tabs)' ? (
+          children
+        ) : (
+          <GroupGate groupId={groupId}>
+            <ToolGate routeName={route.name}>{children}</ToolGate>
+          </GroupGate>
+        )
+      }
+    />
   );
 }
