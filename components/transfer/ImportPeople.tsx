@@ -39,6 +39,7 @@ function PersonCard({ person, memberId, onMatch, waitingText }: PersonProps): Re
   const { group, activeMembers, myId, nameOrYou } = useGroup();
   const [isPicking, setPicking] = useState(false);
   const isMe = memberId === myId;
+  const unmatched = person.hasLeft ? 'leaver' : 'guest';
   const question = t('people.question', { name: person.name });
 
   const choiceOf = (id: string | null): { trailing: ReactNode; onPress(): void } => ({
@@ -86,15 +87,15 @@ function PersonCard({ person, memberId, onMatch, waitingText }: PersonProps): Re
         text={
           memberId
             ? t(isMe ? 'people.isMe' : 'people.isMember', { name: nameOrYou(memberId) })
-            : t('people.guest')
+            : t(`people.${unmatched}`)
         }
         onPress={() => setPicking(true)}
       />
       {isPicking && (
         <Sheet visible title={question} onClose={() => setPicking(false)}>
           <Item
-            title={t('people.guest')}
-            subtitle={t('people.guestHint')}
+            title={t(`people.${unmatched}`)}
+            subtitle={t(`people.${unmatched}Hint`)}
             leading={<IconDisc name="person-add-outline" size={40} />}
             {...choiceOf(null)}
           />

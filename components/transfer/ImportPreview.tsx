@@ -56,7 +56,8 @@ export function ImportPreview({ frame, chosen, onDrop }: Props): ReactNode {
   const { dateQuestion, people } = summary;
   const [matches, setMatches] = useState(() =>
     matchPeople(
-      people.map(({ name }) => name),
+      // Someone who has left is not today's member of the same name.
+      people.map(({ name, hasLeft }) => (hasLeft ? null : name)),
       activeMembers,
     ),
   );

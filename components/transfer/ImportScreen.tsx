@@ -90,7 +90,7 @@ export function ImportScreen(): ReactNode {
           icon="wallet-outline"
           title={t('import.notEmptyTitle')}
           hint={t('errors.import_not_empty')}
-          action={{ label: t('import.newGroup'), onPress: () => router.push('/groups/new') }}
+          action={{ label: t('import.newGroup'), onPress: () => router.navigate('/groups/new') }}
         />
       ) : (
         <LoadState load={load} />

@@ -11,11 +11,14 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 /** Any code, since an old ledger may hold a currency that is no longer issued. */
 export const FILE_CURRENCY = /^[A-Z]{3}$/;
 
+/** With those who have left. */
+export const MOST_PEOPLE_IN_FILE = 4 * LIMITS.peoplePerGroup;
+
 export const importOptionsSchema = z.object({
   /** The member behind each of the file's people, in its order. Anyone else becomes a guest. */
   people: z
     .array(id.nullable())
-    .max(LIMITS.peoplePerGroup)
+    .max(MOST_PEOPLE_IN_FILE)
     .refine((ids) => allDistinct(ids.filter(Boolean)), 'namedTwice')
     .default([]),
   /** Units of the group's currency for one unit of each other. */
@@ -50,6 +53,7 @@ export interface ImportNote {
 
 export interface ImportedPerson {
   name: string;
+  hasLeft: boolean;
   /** The file's balance in each of its currencies, as decimal text. */
   totals: Record<string, string>;
   /** In the group's currency. Null until every rate is given. */

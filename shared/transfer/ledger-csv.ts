@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { LIMITS } from '../limits';
 import { isActive, type Member } from '../members';
 import { writeAmount } from '../money/amount-text';
 import { post, type Tally } from '../money/balances';
@@ -7,6 +8,7 @@ import { ascending } from '../order';
 import type { Category, Expense } from '../records/kinds/expenses';
 import type { Repayment } from '../records/kinds/repayments';
 import { guardFormula } from './formula-guard';
+import { leaverHeading } from './leaver-heading';
 
 interface Ledger {
   currency: string;
@@ -32,13 +34,15 @@ const CATEGORY_LABELS: Record<Category, string> = {
 /** A heading for each person. Those who share a name are numbered. */
 function headings(people: readonly Member[]): Map<string, string> {
   const taken = new Set<string>();
+  // Where they would not all fit in a group, an import must know who has left.
+  const marksLeavers = people.length > LIMITS.peoplePerGroup;
   return new Map(
-    people.map(({ id, displayName }) => {
-      const name = displayName || 'Member';
+    people.map((person) => {
+      const name = person.displayName || 'Member';
       let heading = name;
       for (let number = 2; taken.has(heading); number++) heading = `${name} (${number})`;
       taken.add(heading);
-      return [id, heading];
+      return [person.id, marksLeavers && !isActive(person) ? leaverHeading(heading) : heading];
     }),
   );
 }

@@ -14,7 +14,7 @@ function couldBeSame(a: string[], b: string[]): boolean {
 
 /** The member whom each name in a file most likely means, or null where there is doubt. */
 export function matchPeople(
-  names: readonly string[],
+  names: readonly (string | null)[],
   members: readonly Pick<Member, 'id' | 'displayName'>[],
 ): (string | null)[] {
   const matches = names.map((): string | null => null);
@@ -22,7 +22,7 @@ export function matchPeople(
     const pairs = names.flatMap((name, person) =>
       members
         .filter(({ id }) => !matches[person] && !matches.includes(id))
-        .filter(({ displayName }) => fits(wordsOf(name), wordsOf(displayName)))
+        .filter(({ displayName }) => name !== null && fits(wordsOf(name), wordsOf(displayName)))
         .map(({ id }) => ({ person, id })),
     );
     for (const { person, id } of pairs) {

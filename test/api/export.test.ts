@@ -146,3 +146,22 @@ test.each(['JPY', 'EUR', 'KWD'])(
     );
   },
 );
+
+test('a full group comes back from its CSV with those who have left', async () => {
+  const [ana] = await formGroup(server.url, ['Ana']);
+  const addGuests = (names: string[]) => Promise.all(names.map((name) => ana.addGuest(name)));
+  const leavers = await addGuests(['Kit', '=Lee']);
+  await ana.pay(1000, [ana, ...leavers]);
+  for (const leaver of leavers) await ana.removeMember(leaver);
+  await ana.pay(99_999, await addGuests(Array.from({ length: 49 }, (_, n) => `Guest ${n}`)));
+
+  const [newcomer] = await formGroup(server.url, ['Ana']);
+  await importFile(newcomer, (await download(ana, 'csv')).text, { people: [newcomer.id] });
+  const roster = async (seat: Seat) =>
+    (await seat.api.get(`${seat.path}/members`)).items.map(({ displayName, status }) => [
+      displayName,
+      status,
+    ]);
+  expect(await roster(newcomer)).toEqual(await roster(ana));
+  expect(await newcomer.balances()).toEqual(await ana.balances());
+});

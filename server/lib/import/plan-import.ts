@@ -67,7 +67,7 @@ export function planImport(
   options: ImportOptions,
 ): ImportPlan {
   const { rates, dateOrder } = options;
-  const { names, entries, sums, ...findings } = readLedger(bytes, dateOrder);
+  const { people: named, entries, sums, ...findings } = readLedger(bytes, dateOrder);
   const countsInFile = countRecords(entries.filter(({ figures }) => figures.some(Boolean)));
   const otherCurrencies = [...sums.keys()].filter((code) => code !== currency);
   const unrated = otherCurrencies.find((code) => !rates[code]);
@@ -80,8 +80,8 @@ export function planImport(
     return question && new Refusal('import_date_order', { value: question.text });
   }
 
-  const people = names.map((name, person) => ({
-    name,
+  const people = named.map((heading, person) => ({
+    ...heading,
     totals: Object.fromEntries(
       [...sums].map(([code, figures]) => [code, writeFigure(figures[person] ?? 0n, code)]),
     ),

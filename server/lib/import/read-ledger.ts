@@ -1,6 +1,12 @@
 import { Refusal } from '@/shared/errors';
 import { LIMITS } from '@/shared/limits';
-import type { DateOrder, DateQuestion } from '@/shared/transfer/import';
+import {
+  type DateOrder,
+  type DateQuestion,
+  type ImportedPerson,
+  MOST_PEOPLE_IN_FILE,
+} from '@/shared/transfer/import';
+import { readHeading } from '@/shared/transfer/leaver-heading';
 
 import { nearestCategory, type RowCategory } from './categories';
 import { dayIn, findDateOrder } from './dates';
@@ -23,7 +29,7 @@ export interface Entry extends Figures {
 }
 
 export interface FileLedger {
-  names: string[];
+  people: Pick<ImportedPerson, 'name' | 'hasLeft'>[];
   entries: Entry[];
   /** Each person's sum, by currency. */
   sums: Map<string, bigint[]>;
@@ -36,9 +42,13 @@ export interface FileLedger {
 const ADDED_GUEST = 'Someone else';
 const UNTITLED = 'Expense';
 
-function requireRoomFor(peopleCount: number): void {
-  if (peopleCount > LIMITS.peoplePerGroup)
-    throw new Refusal('import_too_many_people', { limit: LIMITS.peoplePerGroup });
+function requireRoomFor(peopleCount: number, limit: number = LIMITS.peoplePerGroup): void {
+  if (peopleCount > limit) throw new Refusal('import_too_many_people', { limit });
+}
+
+function personIn(heading = ''): FileLedger['people'][number] {
+  const { name, hasLeft } = readHeading(cleanText(heading));
+  return { name: shortened(name || ADDED_GUEST, LIMITS.personNameLength), hasLeft };
 }
 
 function readEntry(layout: Layout, row: TableRow, dateOrder: DateOrder): Entry {
@@ -99,30 +109,32 @@ function checkTotalRow(layout: Layout, row: TableRow, sums: FileLedger['sums']):
 /** Reads a Splitwise CSV and checks it against its own totals, or throws a `Refusal`. */
 export function readLedger(bytes: Uint8Array, chosenOrder: DateOrder = 'dayFirst'): FileLedger {
   const table = readTable(bytes);
-  requireRoomFor(table.header.length - COLUMN.firstPerson);
+  requireRoomFor(table.header.length - COLUMN.firstPerson, MOST_PEOPLE_IN_FILE);
   const layout = findLayout(table);
   const { header, rows } = layout;
-  const headingOf = (column: number): string =>
-    shortened(cleanText(header[column] ?? '') || ADDED_GUEST, LIMITS.personNameLength);
+  const people = layout.personColumns.map((column) => personIn(header[column]));
+  const presentCount = people.filter(({ hasLeft }) => !hasLeft).length;
+  requireRoomFor(presentCount);
 
   const { order = chosenOrder, question = null } = findDateOrder(rows);
   const entries = rows
     .filter((row) => !isTotalRow(row))
     .map((row) => readEntry(layout, row, order));
 
-  const names = layout.personColumns.map(headingOf);
-  if (entries.some(({ isUnbalanced }) => isUnbalanced)) requireRoomFor(names.push(ADDED_GUEST));
-  else for (const { figures } of entries) figures.pop();
+  if (entries.some(({ isUnbalanced }) => isUnbalanced)) {
+    requireRoomFor(presentCount + 1);
+    requireRoomFor(people.push(personIn(ADDED_GUEST)), MOST_PEOPLE_IN_FILE);
+  } else for (const { figures } of entries) figures.pop();
 
   const sums = sumByCurrency(entries);
   const totalRows = rows.filter(isTotalRow);
   for (const row of totalRows) checkTotalRow(layout, row, sums);
   return {
-    names,
+    people,
     entries,
     sums,
     hasTotals: totalRows.length > 0,
     dateQuestion: question,
-    ignoredColumns: layout.remarkColumns.map(headingOf),
+    ignoredColumns: layout.remarkColumns.map((column) => personIn(header[column]).name),
   };
 }

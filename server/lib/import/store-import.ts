@@ -7,11 +7,11 @@ import type { Services } from '@/server/services';
 import { Refusal } from '@/shared/errors';
 import { isActive } from '@/shared/members';
 import { type GroupState, judgeWrite } from '@/shared/records/judge-write';
-import type { ImportOptions } from '@/shared/transfer/import';
+import type { ImportedPerson, ImportOptions } from '@/shared/transfer/import';
 
 import { type Access, changeAsMember } from '../groups/access';
 import type { GroupChange } from '../groups/group-change';
-import { addSeat } from '../groups/seats';
+import { addSeat, removeSeat } from '../groups/seats';
 import { groupStateOf } from '../records/apply-write';
 import { storeNumbered, takeRevision, type Version } from '../records/store-versions';
 import type { ConvertedEntry } from './convert-entries';
@@ -38,14 +38,33 @@ async function isRetry(
 
 async function seatFor(
   change: GroupChange,
-  guestName: string,
+  { name, hasLeft }: ImportedPerson,
   memberId: string | null | undefined,
 ): Promise<string> {
-  if (!memberId) return (await addSeat(change, { guestName })).id;
+  if (!memberId) {
+    const seat = await addSeat(change, { guestName: name });
+    if (hasLeft) await removeSeat(change, seat);
+    return seat.id;
+  }
   const member = change.members.find(({ id }) => id === memberId);
   if (!member) throw new Refusal('unknown_member');
   if (!isActive(member)) throw new Refusal('removed_member', { memberId });
   return memberId;
+}
+
+/** The member behind each of the file's people. Those who left go first, while there is room. */
+async function seatEveryone(
+  change: GroupChange,
+  people: ImportedPerson[],
+  matches: ImportOptions['people'],
+): Promise<string[]> {
+  const seatIds: string[] = [];
+  const leaversFirst = [...people.entries()].sort(
+    ([, a], [, b]) => Number(b.hasLeft) - Number(a.hasLeft),
+  );
+  for (const [place, person] of leaversFirst)
+    seatIds[place] = await seatFor(change, person, matches[place]);
+  return seatIds;
 }
 
 async function storeBatch(
@@ -92,10 +111,10 @@ export async function storeImport(
       throw new Refusal('currency_changed', { currency: group.currency });
     if (openQuestion) throw openQuestion;
 
-    const seatIds = [];
-    for (const [person, { name }] of summary.people.entries())
-      seatIds.push(await seatFor(change, name, options.people[person]));
-    const state = groupStateOf(change, actor.id);
+    const seatIds = await seatEveryone(change, summary.people, options.people);
+    // The file's rows date from before anyone in it left.
+    const members = change.members.map((member) => ({ ...member, removedAt: null }));
+    const state = { ...groupStateOf(change, actor.id), members };
     for (let start = 0; start < entries.length; start += BATCH_ROWS)
       await storeBatch(change, state, seatIds, entries.slice(start, start + BATCH_ROWS));
   });

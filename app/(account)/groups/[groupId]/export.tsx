@@ -1,7 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { LazyScreen } from '@/components/transfer/LazyScreen';
-
-export default function ExportRoute(): ReactNode {
-  return <LazyScreen name="export" />;
-}
+export { LazyExportScreen as default } from '@/components/transfer/LazyScreen';

@@ -1,7 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { LazyScreen } from '@/components/transfer/LazyScreen';
-
-export default function ImportRoute(): ReactNode {
-  return <LazyScreen name="import" />;
-}
+export { LazyImportScreen as default } from '@/components/transfer/LazyScreen';
