@@ -74,4 +74,9 @@ test('rent set to repeat offline shows at once, pauses when someone leaves, and 
   await button(page, 'Stop repeating').click();
   await expect(text(page, 'Nothing repeats yet')).toBeVisible();
   expect(await ana.list('expenses')).toEqual([first]);
+
+  await button(page, 'Back').click();
+  const later = { frequency: 'yearly', startDate: '2099-03-01', timeZone: 'UTC' } as const;
+  await ana.put('schedules', { ...ana.expense(5000, [ana], { title: 'Insurance' }), ...later });
+  await expect(text(page, /^“Insurance” \(€50.00\) is saved.*Mar 1, 2099/)).toBeVisible();
 });

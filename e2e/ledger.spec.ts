@@ -67,10 +67,18 @@ test('edits and deletes can be undone, restored later, and read offline in the h
   const { id } = await ana.pay(5000, [ana, ben], { title: 'Pizza' });
   for (let edit = 1; edit <= ACTIVITY_PAGE_SIZE; edit++)
     await ben.patch('expenses', id, { note: `Table ${edit}` });
-  await ben.repay(ana, 1000);
+  const repayment = await ben.repay(ana, 500);
+  await ana.removeMember(await ana.addGuest('Cy'));
   const page = await openApp(ana.person, `${ana.path}/expenses`);
-  await expectBalances(page, 'You get back €15.00');
+  await expectBalances(page, 'You get back €20.00', 'Cy is settled up');
   await expectAccessible(page);
+
+  // Saving with nothing changed leaves someone else's edit standing.
+  await text(page, 'Ben paid you').click();
+  await expect(button(page, 'Save')).toBeVisible();
+  await ben.patch('repayments', repayment.id, { amountMinor: 1000 });
+  await saveAndClose(page);
+  await expectBalances(page, 'You get back €15.00');
 
   await text(page, 'Pizza').click();
   await expect(text(page, 'Note from “Table 1” to “Table 2”')).toBeVisible();

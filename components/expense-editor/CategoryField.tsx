@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChipChoice } from '@/components/ui/Choice';
@@ -7,13 +8,16 @@ import { Sheet } from '@/components/ui/Sheet';
 import { CATEGORY_ICONS } from '@/constants/icons';
 import { CATEGORIES, type Category } from '@/shared/records/kinds/expenses';
 
+import type { DraftForm } from './useDraftForm';
+
 interface Props {
-  value: Category;
+  editor: DraftForm;
   onChange(category: Category): void;
 }
 
-export function CategoryField({ value, onChange }: Props): ReactNode {
+export function CategoryField({ editor, onChange }: Props): ReactNode {
   const { t } = useTranslation(['expenseEditor', 'common']);
+  const value = useWatch({ control: editor.form.control, name: 'category' });
   const [open, setOpen] = useState(false);
   const label = t('category');
 

@@ -1,10 +1,13 @@
 import { type ReactNode, useRef, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { RecordEditor } from '@/components/form/RecordEditor';
+import { useGroup } from '@/context/GroupContext';
 import type { Editing } from '@/hooks/useEditing';
 import type { CheckedDraft } from '@/lib/expense-draft/draft-schema';
+import { readDraft } from '@/lib/expense-draft/read-draft';
 
 import { DraftFields } from './DraftFields';
 import { MoreOptions } from './MoreOptions';
@@ -32,13 +35,19 @@ export function DraftEditor<K extends 'expenses' | 'schedules'>({
   ...frame
 }: Props<K>): ReactNode {
   const { t } = useTranslation('expenseEditor');
-  const { form, draft, reading, errors } = editor;
+  const { group, members } = useGroup();
+  const { form, draft, errors } = editor;
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [openedToRepeat] = useState(draft.repeat.frequency !== 'never');
-  const { left, unit } = reading.shares;
+  const difference = useWatch({
+    control: form.control,
+    compute(values) {
+      const { left, unit } = readDraft(values, group.currency, members).shares;
+      return left ? describeLeft(left, unit) : null;
+    },
+  });
   // The split may be out of sight when Save is pressed.
-  const sumError =
-    errors.shares && left ? t('split.isOff', { difference: describeLeft(left, unit) }) : undefined;
+  const sumError = errors.shares && difference ? t('split.isOff', { difference }) : undefined;
   return (
     <RecordEditor {...frame} form={form} error={sumError} scrollRef={scrollRef}>
       {children}

@@ -11,7 +11,7 @@ import { PortionCurrency } from './ForeignFields';
 import { PayerPicker } from './PayerFields';
 import { SplitFields } from './SplitFields';
 import { TitleField } from './TitleField';
-import type { DraftForm } from './useDraftForm';
+import { type DraftForm, useReading } from './useDraftForm';
 
 interface Props {
   editor: DraftForm;
@@ -20,18 +20,37 @@ interface Props {
   children?: ReactNode;
 }
 
+function DraftSplit({ editor }: { editor: DraftForm }): ReactNode {
+  const { draft, errors, change } = editor;
+  const reading = useReading(editor);
+  return (
+    <SplitFields
+      modes={SPLIT_MODES}
+      split={draft.shares}
+      portions={reading.shares}
+      owed={reading.owed}
+      error={errors.shares?.message}
+      onChange={(shares) => change({ shares })}
+    >
+      {draft.shares.mode === 'exact' && <PortionCurrency editor={editor} list="shares" />}
+    </SplitFields>
+  );
+}
+
 /** What every expense needs, whether it happens once or repeats. */
 export function DraftFields({ editor, dateLabel, children }: Props): ReactNode {
-  const { draft, reading, errors, change } = editor;
+  const { form, draft, errors, change } = editor;
   // The category follows the title only until someone has chosen one.
   const [followsTitle, setFollowsTitle] = useState(
-    draft.title === '' && draft.category === 'other',
+    form.getValues('title') === '' && form.getValues('category') === 'other',
   );
   return (
     <>
       <TitleField
         editor={editor}
-        onRecognise={(category = 'other') => followsTitle && change({ category })}
+        onRecognise={(category = 'other') => {
+          if (followsTitle && category !== form.getValues('category')) change({ category });
+        }}
         onPick={({ title, category }) => {
           setFollowsTitle(false);
           change({ title, category });
@@ -49,7 +68,7 @@ export function DraftFields({ editor, dateLabel, children }: Props): ReactNode {
         </View>
         <View style={styles.half}>
           <CategoryField
-            value={draft.category}
+            editor={editor}
             onChange={(category) => {
               setFollowsTitle(false);
               change({ category });
@@ -59,16 +78,7 @@ export function DraftFields({ editor, dateLabel, children }: Props): ReactNode {
       </Row>
       {children}
       <PayerPicker editor={editor} />
-      <SplitFields
-        modes={SPLIT_MODES}
-        split={draft.shares}
-        portions={reading.shares}
-        owed={reading.owed}
-        error={errors.shares?.message}
-        onChange={(shares) => change({ shares })}
-      >
-        {draft.shares.mode === 'exact' && <PortionCurrency editor={editor} list="shares" />}
-      </SplitFields>
+      <DraftSplit editor={editor} />
     </>
   );
 }

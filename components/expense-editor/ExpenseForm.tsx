@@ -74,7 +74,7 @@ function ExpenseEditor({
           message={t('repeat.onlyThisOne')}
           action={{
             label: t('repeat.editFuture'),
-            onPress: () => router.push(href('expenses/edit-repeating', { id: schedule.id })),
+            onPress: () => router.navigate(href('expenses/edit-repeating', { id: schedule.id })),
           }}
         />
       ) : null}

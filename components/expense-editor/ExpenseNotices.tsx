@@ -4,9 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { ButtonAction } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useGroup } from '@/context/GroupContext';
+import { type OpenGroup, useGroup } from '@/context/GroupContext';
 import { useRecords } from '@/hooks/useRecords';
+import { formatDay } from '@/lib/format/dates';
+import { formatMoney } from '@/lib/format/money';
 import { defaultSplitDrift } from '@/shared/money/default-split';
+import { ascending } from '@/shared/order';
 import { pauseOf } from '@/shared/records/kinds/schedules';
 
 export function DefaultSplitNotice({ action }: { action?: ButtonAction }): ReactNode {
@@ -17,6 +20,13 @@ export function DefaultSplitNotice({ action }: { action?: ButtonAction }): React
     drift && (
       <Notice icon="pie-chart-outline" message={t(`defaultSplit.${drift}`)} action={action} />
     )
+  );
+}
+
+/** One opens in its editor, and several in their list. */
+function openRepeating(firstId: string, count: number, href: OpenGroup['href']): void {
+  router.navigate(
+    count > 1 ? href('expenses/repeating') : href('expenses/edit-repeating', { id: firstId }),
   );
 }
 
@@ -32,26 +42,57 @@ function PausedNotice(): ReactNode {
 
   const { id, title } = first.schedule;
   const why = t(`pause.${first.reason}.why`, { name: nameOf(first.memberId) });
-  const target =
-    paused.length > 1 ? href('expenses/repeating') : href('expenses/edit-repeating', { id });
   return (
     <Notice
       icon="pause-circle-outline"
       message={t('pause.notice', { count: paused.length, title, why })}
-      action={{ label: t('pause.action'), onPress: () => router.push(target) }}
+      action={{ label: t('pause.action'), onPress: () => openRepeating(id, paused.length, href) }}
     />
   );
 }
 
-/** What needs someone's attention before further expenses come out right. */
+/** A repeating expense has no row in the ledger until its first day, and must not seem lost. */
+function NotStartedNotice(): ReactNode {
+  const { t } = useTranslation('expenseEditor');
+  const { group, members, href } = useGroup();
+  const waiting = useRecords('schedules')
+    .records.filter(
+      (schedule) => !schedule.postedThrough && !pauseOf(schedule, group.currency, members),
+    )
+    .sort((a, b) => ascending(a.startDate, b.startDate));
+  const [first] = waiting;
+  if (!first) return null;
+
+  const count = waiting.length;
+  const amount = formatMoney(first.amountMinor, first.currency);
+  return (
+    <Notice
+      tone="secondary"
+      icon="repeat"
+      message={t('notStarted.notice', {
+        count,
+        title: first.title,
+        amount,
+        day: formatDay(first.startDate),
+      })}
+      action={{
+        label: t('notStarted.action'),
+        onPress: () => openRepeating(first.id, count, href),
+      }}
+    />
+  );
+}
+
+/** What the ledger's rows do not show: expenses still to come, and what stands in their way. */
 export function ExpenseNotices(): ReactNode {
   const { t } = useTranslation('expenseEditor');
   const { href } = useGroup();
-  const checkSplit = (): void => router.push(href('expenses/edit-default-split'));
+  const checkSplit = (): void => router.navigate(href('expenses/edit-default-split'));
   return (
     <>
       <DefaultSplitNotice action={{ label: t('defaultSplit.action'), onPress: checkSplit }} />
       <PausedNotice />
+      <NotStartedNotice />
     </>
   );
 }

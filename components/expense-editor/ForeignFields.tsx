@@ -13,14 +13,14 @@ import { lastRates } from '@/lib/expense-draft/earlier-expenses';
 import { formatMoney } from '@/lib/format/money';
 import { readsTwoWays } from '@/shared/decimal';
 
-import type { DraftForm } from './useDraftForm';
+import { type DraftForm, useReading } from './useDraftForm';
 
 const CONVERSIONS = ['rate', 'charged'] as const;
 const MOST_RECENT_CURRENCIES = 4;
 
 /** For a foreign expense, which of its two currencies the amounts beside people are typed in. */
 export function PortionCurrency({
-  editor: { draft, reading, change },
+  editor: { draft, isForeign, change },
   list,
 }: {
   editor: DraftForm;
@@ -29,7 +29,7 @@ export function PortionCurrency({
   const { t } = useTranslation('expenseEditor');
   const { group } = useGroup();
   const { inGroupCurrency } = draft;
-  if (!reading.conversion) return null;
+  if (!isForeign) return null;
   return (
     <Segmented
       label={t(`foreign.currencyOf.${list}`)}
@@ -49,7 +49,8 @@ export function PortionCurrency({
 function Conversion({ editor, lastRate }: { editor: DraftForm; lastRate?: string }): ReactNode {
   const { t } = useTranslation('expenseEditor');
   const { currency } = useGroup().group;
-  const { form, draft, reading, change } = editor;
+  const { form, draft, change } = editor;
+  const reading = useReading(editor);
   const { convertBy } = draft;
   const rate = reading.conversion?.rate;
 
@@ -99,7 +100,7 @@ function Conversion({ editor, lastRate }: { editor: DraftForm; lastRate?: string
 export function ForeignFields({ editor }: { editor: DraftForm }): ReactNode {
   const { t } = useTranslation('expenseEditor');
   const { group } = useGroup();
-  const { draft, reading, change } = editor;
+  const { draft, isForeign, change } = editor;
   const { records } = useRecords('expenses');
   const rates = useMemo(() => lastRates(records), [records]);
   const recent = [group.currency, ...rates.keys()].slice(0, MOST_RECENT_CURRENCIES);
@@ -121,7 +122,7 @@ export function ForeignFields({ editor }: { editor: DraftForm }): ReactNode {
           onChange={pick}
         />
       )}
-      {reading.conversion && <Conversion editor={editor} lastRate={rates.get(draft.currency)} />}
+      {isForeign && <Conversion editor={editor} lastRate={rates.get(draft.currency)} />}
     </Column>
   );
 }

@@ -24,11 +24,11 @@ interface Props {
 /** Open from the start when any of it is in use, and whenever it holds an error. */
 export function MoreOptions({ editor, onReveal, children }: Props): ReactNode {
   const { t } = useTranslation('expenseEditor');
-  const { form, draft, reading, errors, change } = editor;
+  const { form, draft, isForeign, errors, change } = editor;
   const { several } = draft.payers;
   const isRefund = draft.kind === 'refund';
   const [open, setOpen] = useState(
-    Boolean(isRefund || several || reading.conversion || draft.note),
+    isRefund || several || isForeign || form.getValues('note') !== '',
   );
   const justOpened = useRef(false);
   const holdsError =

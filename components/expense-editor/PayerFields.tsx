@@ -1,28 +1,31 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MemberPicker } from '@/components/group/MemberPicker';
 import { Column } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useGroup } from '@/context/GroupContext';
+import { useStableCallback } from '@/hooks/useStableCallback';
 
 import { PortionCurrency } from './ForeignFields';
 import { PortionList } from './PortionList';
-import type { DraftForm } from './useDraftForm';
+import { type DraftForm, useReading } from './useDraftForm';
+
+const PayerChips = memo(MemberPicker);
 
 export function PayerPicker({ editor }: { editor: DraftForm }): ReactNode {
   const { t } = useTranslation('expenseEditor');
   const { payers, kind } = editor.draft;
   const { several, memberIds } = payers;
 
-  function pick(memberId: string): void {
+  const pick = useStableCallback((memberId: string) => {
     const others = several ? memberIds.filter((id) => id !== memberId) : [];
     const unticks = several && memberIds.includes(memberId);
     editor.change({ payers: { ...payers, memberIds: unticks ? others : [...others, memberId] } });
-  }
+  });
 
   return (
-    <MemberPicker
+    <PayerChips
       oneLine
       label={t(`payers.${kind}.label`)}
       multiple={several}
@@ -33,10 +36,28 @@ export function PayerPicker({ editor }: { editor: DraftForm }): ReactNode {
   );
 }
 
+function Payments({ editor }: { editor: DraftForm }): ReactNode {
+  const { t } = useTranslation('expenseEditor');
+  const { draft, errors, change } = editor;
+  const { payers, kind } = draft;
+  const reading = useReading(editor);
+  return (
+    <PortionList
+      label={t(`payers.${kind}.list`)}
+      memberIds={payers.memberIds}
+      typed={payers.typed}
+      portions={reading.payers}
+      error={errors.payers?.message}
+      entryLabel={(name) => t(`payers.${kind}.entry`, { name })}
+      onChange={(memberIds, typed) => change({ payers: { ...payers, memberIds, typed } })}
+    />
+  );
+}
+
 export function SeveralPayers({ editor }: { editor: DraftForm }): ReactNode {
   const { t } = useTranslation('expenseEditor');
   const { myId } = useGroup();
-  const { draft, reading, errors, change } = editor;
+  const { draft, change } = editor;
   const { payers, kind } = draft;
   return (
     <Column gap="small">
@@ -51,15 +72,7 @@ export function SeveralPayers({ editor }: { editor: DraftForm }): ReactNode {
       {payers.several && (
         <>
           <PortionCurrency editor={editor} list="payers" />
-          <PortionList
-            label={t(`payers.${kind}.list`)}
-            memberIds={payers.memberIds}
-            typed={payers.typed}
-            portions={reading.payers}
-            error={errors.payers?.message}
-            entryLabel={(name) => t(`payers.${kind}.entry`, { name })}
-            onChange={(memberIds, typed) => change({ payers: { ...payers, memberIds, typed } })}
-          />
+          <Payments editor={editor} />
         </>
       )}
     </Column>

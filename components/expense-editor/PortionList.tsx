@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,10 +11,18 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACE, TOUCH_SIZE } from '@/constants/layout';
 import { useGroup } from '@/context/GroupContext';
-import { type Portions, shareTheRest, textFor, type Typed } from '@/lib/expense-draft/portions';
+import { useStableCallback } from '@/hooks/useStableCallback';
+import {
+  type Portions,
+  shareTheRest,
+  textFor,
+  type Typed,
+  writePortion,
+} from '@/lib/expense-draft/portions';
 import { isActive } from '@/shared/members';
 
-import { PortionRow } from './PortionRow';
+import { PortionEntry } from './PortionEntry';
+import { PortionTick } from './PortionTick';
 import { describeLeft, describeProblem } from './words';
 
 interface Props {
@@ -86,6 +94,14 @@ export function PortionList({
   const { unit } = portions;
   const activeIds = offered.filter(isActive).map(({ id }) => id);
   const including = (ids: string[]): string[] => [...new Set([...memberIds, ...ids])];
+  const tick = useStableCallback((id: string, ticked: boolean) =>
+    onChange(ticked ? including([id]) : memberIds.filter((other) => other !== id), typed),
+  );
+  const type = useStableCallback((id: string, text: string) =>
+    onChange(including([id]), { ...typed, [id]: text }),
+  );
+  // One key can change everyone's figure, and typing stays ahead of them.
+  const shownOwed = useDeferredValue(owed);
 
   return (
     <Column gap="small" role="group" aria-label={label}>
@@ -112,23 +128,25 @@ export function PortionList({
           const { id } = member;
           const ticked = memberIds.includes(id);
           return (
-            <PortionRow
-              key={id}
-              member={member}
-              ticked={ticked}
-              owedMinor={owed?.get(id)}
-              onTick={(tick) =>
-                onChange(tick ? including([id]) : memberIds.filter((other) => other !== id), typed)
-              }
-              entry={
-                entryLabel && {
-                  label: entryLabel(nameOf(id)),
-                  unit,
-                  value: ticked ? textFor(id, typed, unit) : '',
-                  onChangeText: (text) => onChange(including([id]), { ...typed, [id]: text }),
-                }
-              }
-            />
+            <View key={id} style={styles.person}>
+              <PortionTick
+                member={member}
+                ticked={ticked}
+                owedMinor={ticked ? shownOwed?.get(id) : undefined}
+                stacked={entryLabel !== undefined}
+                onTick={tick}
+              />
+              {entryLabel && (
+                <PortionEntry
+                  memberId={id}
+                  label={entryLabel(nameOf(id))}
+                  counts={typeof unit === 'string' ? unit : 'money'}
+                  placeholder={writePortion(0, unit)}
+                  value={ticked ? textFor(id, typed, unit) : ''}
+                  onType={type}
+                />
+              )}
+            </View>
           );
         })}
       </Card>
@@ -140,5 +158,6 @@ export function PortionList({
 const styles = StyleSheet.create({
   // One height with or without its button, so the rows below hold still while someone types.
   standing: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
+  person: { flexDirection: 'row', alignItems: 'center', gap: SPACE.small },
   people: { gap: 0, paddingVertical: SPACE.tight, paddingHorizontal: SPACE.between },
 });

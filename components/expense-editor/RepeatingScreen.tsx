@@ -36,7 +36,7 @@ function ScheduleCard({ schedule }: { schedule: Shown<'schedules'> }): ReactNode
   const { href } = useGroup();
   const frequency = t(`repeat.frequencies.${schedule.frequency}`);
   return (
-    <Card onPress={() => router.push(href('expenses/edit-repeating', { id: schedule.id }))}>
+    <Card onPress={() => router.navigate(href('expenses/edit-repeating', { id: schedule.id }))}>
       <Item
         title={schedule.title}
         subtitle={schedule.kind === 'refund' ? t('repeating.refund', { frequency }) : frequency}
@@ -67,7 +67,7 @@ export function RepeatingScreen(): ReactNode {
   const { href } = useGroup();
   const { records, load } = useRecords('schedules');
   const schedules = useMemo(() => [...records].sort(soonestFirst), [records]);
-  const add = (): void => router.push(href('expenses/edit', { repeat: 'monthly' }));
+  const add = (): void => router.navigate(href('expenses/edit', { repeat: 'monthly' }));
   return (
     <GroupScreen
       title={t('repeating.title')}

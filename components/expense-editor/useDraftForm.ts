@@ -3,7 +3,7 @@ import { type FieldErrors, useFormState, useWatch } from 'react-hook-form';
 
 import { useGroup } from '@/context/GroupContext';
 import { type CheckedForm, useCheckedForm } from '@/hooks/useCheckedForm';
-import type { ExpenseDraft } from '@/lib/expense-draft/draft';
+import type { DraftChoices, ExpenseDraft } from '@/lib/expense-draft/draft';
 import {
   type CheckedDraft,
   draftSchema,
@@ -15,11 +15,17 @@ import { describeProblem } from './words';
 
 export interface DraftForm {
   form: CheckedForm<ExpenseDraft, CheckedDraft>;
-  draft: ExpenseDraft;
-  reading: DraftReading;
+  /** The editor renders when these change. A part that needs the amount calls `useReading`. */
+  draft: DraftChoices;
+  isForeign: boolean;
   errors: FieldErrors<ExpenseDraft>;
   isDirty: boolean;
   change(edit: Partial<ExpenseDraft>): void;
+}
+
+function choicesOf(draft: ExpenseDraft): DraftChoices {
+  const { title: _title, category: _category, amount: _amount, note: _note, ...choices } = draft;
+  return choices;
 }
 
 export function useDraftForm(
@@ -32,19 +38,20 @@ export function useDraftForm(
     initial,
     (issue) => describeProblem(issue, nameOrYou),
   );
-  const { control, setValue, trigger } = form;
-  const draft = useWatch({ control }) as ExpenseDraft;
+  const { control, setValue, subscribe, trigger } = form;
+  const draft = useWatch({ control, compute: choicesOf });
   const { errors, isDirty, isSubmitted } = useFormState({ control });
 
   // Mending one field can mend another, as the amount does the split.
   useEffect(() => {
-    if (isSubmitted) void trigger();
-  }, [draft, isSubmitted, trigger]);
+    if (!isSubmitted) return undefined;
+    return subscribe({ formState: { values: true }, callback: () => void trigger() });
+  }, [isSubmitted, subscribe, trigger]);
 
   return {
     form,
     draft,
-    reading: readDraft(draft, group.currency, members),
+    isForeign: draft.currency !== group.currency,
     errors,
     isDirty,
     change(edit) {
@@ -52,4 +59,11 @@ export function useDraftForm(
         setValue(name as keyof ExpenseDraft, value, { shouldDirty: true });
     },
   };
+}
+
+/** The draft's numbers. Whatever calls this renders on each key in the amount. */
+export function useReading({ form: { control }, draft }: DraftForm): DraftReading {
+  const { group, members } = useGroup();
+  const amount = useWatch({ control, name: 'amount' });
+  return readDraft({ ...draft, amount }, group.currency, members);
 }

@@ -60,13 +60,24 @@ export function BalancesCard(): ReactNode {
   const [unfolded, setUnfolded] = useState(false);
 
   const largestMinor = Math.max(...balances.map(({ balanceMinor }) => Math.abs(balanceMinor)));
+  const isCurrent = ({ memberId, balanceMinor }: Balance): boolean =>
+    balanceMinor !== 0 || memberById(memberId)?.status === 'active';
   const others = balances
     .filter(({ memberId }) => memberId !== myId)
-    .sort((a, b) => Math.abs(b.balanceMinor) - Math.abs(a.balanceMinor));
-  const current = others.filter(
-    ({ memberId, balanceMinor }) => balanceMinor !== 0 || memberById(memberId)?.status === 'active',
-  );
-  const folded = current.length > MOST_SHOWN_WHOLE ? current.slice(0, SHOWN_WHEN_FOLDED) : current;
+    .sort(
+      (a, b) =>
+        Math.abs(b.balanceMinor) - Math.abs(a.balanceMinor) ||
+        Number(isCurrent(b)) - Number(isCurrent(a)),
+    );
+  const currentCount = others.filter(isCurrent).length;
+  const isLarge = currentCount > MOST_SHOWN_WHOLE;
+  const folded =
+    others.length > MOST_SHOWN_WHOLE
+      ? others.slice(0, isLarge ? SHOWN_WHEN_FOLDED : currentCount)
+      : others;
+  const unfoldLabel = isLarge
+    ? t('balances.all', { count: balances.length })
+    : t('balances.leavers', { count: others.length - currentCount });
 
   return (
     <Card style={styles.card}>
@@ -81,7 +92,7 @@ export function BalancesCard(): ReactNode {
       </View>
       {folded.length < others.length && (
         <Button
-          label={unfolded ? t('balances.fewer') : t('balances.all', { count: balances.length })}
+          label={unfolded ? t('balances.fewer') : unfoldLabel}
           look="plain"
           tone="muted"
           icon={unfolded ? 'chevron-up' : 'chevron-down'}

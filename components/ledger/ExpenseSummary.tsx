@@ -12,7 +12,7 @@ import type { Shown } from '@/lib/sync/overlay';
 import { scheduleIdOf } from '@/shared/records/kinds/schedules';
 
 import { CategoryDisc } from './CategoryDisc';
-import { MyPart } from './LedgerRow';
+import { MyPart } from './MyPart';
 import { useLedgerWords } from './useLedgerWords';
 
 export function ExpenseSummary({ expense }: { expense: Shown<'expenses'> }): ReactNode {

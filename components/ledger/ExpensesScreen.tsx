@@ -11,9 +11,8 @@ import { useGroup } from '@/context/GroupContext';
 import { useLedger } from '@/hooks/useLedger';
 
 import { BalancesCard } from './BalancesCard';
+import { LedgerList } from './LedgerList';
 import { LedgerMenu } from './LedgerMenu';
-import { LedgerRow } from './LedgerRow';
-import { MonthList } from './MonthList';
 
 export function ExpensesScreen(): ReactNode {
   const { t } = useTranslation('ledger');
@@ -38,10 +37,9 @@ export function ExpensesScreen(): ReactNode {
         </>
       }
     >
-      <MonthList
+      <LedgerList
         load={load}
         entries={records}
-        renderEntry={(record) => <LedgerRow record={record} />}
         header={
           <Column>
             <ExpenseNotices />

@@ -35,6 +35,8 @@ interface Props<Entry> extends Pick<ListProps<Entry>, 'load' | 'empty' | 'header
   /** Already in order of date. */
   entries: readonly Entry[];
   renderEntry(entry: Entry): ReactElement;
+  /** Rows of one type are recycled for each other. */
+  typeOf?(entry: Entry): string;
   /** What chose the entries. When it changes, the list returns to its top. */
   filter?: object;
 }
@@ -42,6 +44,7 @@ interface Props<Entry> extends Pick<ListProps<Entry>, 'load' | 'empty' | 'header
 export function MonthList<Entry extends Dated>({
   entries,
   renderEntry,
+  typeOf = () => 'entry',
   filter,
   ...list
 }: Props<Entry>): ReactNode {
@@ -55,7 +58,7 @@ export function MonthList<Entry extends Dated>({
       {...list}
       ref={scroller}
       items={rows}
-      typeOf={(row) => ('month' in row ? 'month' : 'entry')}
+      typeOf={(row) => ('month' in row ? 'month' : typeOf(row))}
       renderItem={(row) =>
         'month' in row ? (
           <Text role="heading" variant="label" color="muted" style={styles.month}>

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { PendingBadge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/layout';
 import { type OpenGroup, useGroup } from '@/context/GroupContext';
@@ -38,7 +37,7 @@ export function RecordCard({ record, subtitle, children }: Props): ReactNode {
   const words = useLedgerWords();
   return (
     <Card onPress={() => openRecord(record, href)} style={styles.card}>
-      <Column gap="hair" style={styles.day}>
+      <View style={styles.day}>
         {isRepayment(record) ? (
           <IconDisc name="swap-horizontal" size={DISC_SIZE} />
         ) : (
@@ -47,9 +46,9 @@ export function RecordCard({ record, subtitle, children }: Props): ReactNode {
         <Text variant="caption" color="muted">
           {formatDate(dateOf(record.date), 'shortDay')}
         </Text>
-      </Column>
-      <Row fill wrap gap="tight" style={styles.body}>
-        <Column gap="hair" style={styles.words}>
+      </View>
+      <View style={styles.body}>
+        <View style={styles.words}>
           <Text variant="strong" numberOfLines={2}>
             {words.title(record)}
           </Text>
@@ -57,9 +56,9 @@ export function RecordCard({ record, subtitle, children }: Props): ReactNode {
             {subtitle}
           </Text>
           {record.pending && <PendingBadge />}
-        </Column>
+        </View>
         <View style={styles.figures}>{children}</View>
-      </Row>
+      </View>
     </Card>
   );
 }
@@ -73,9 +72,16 @@ const styles = StyleSheet.create({
     paddingStart: SPACE.small,
     paddingEnd: SPACE.between,
   },
-  day: { minWidth: 46, alignItems: 'center' },
+  day: { minWidth: 46, alignItems: 'center', gap: SPACE.hair },
   // Where a long amount or large text would squeeze the words, the figures drop below them.
-  body: { justifyContent: 'flex-end' },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACE.tight,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 96, gap: SPACE.hair },
   figures: { maxWidth: '100%', alignItems: 'flex-end' },
 });

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { memo, type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
@@ -19,8 +19,7 @@ import { isRepayment } from '@/shared/money/timeline';
 import { CATEGORIES } from '@/shared/records/kinds/expenses';
 
 import { CategoryFilter, MonthFilter, PersonFilter } from './FilterChips';
-import { LedgerRow } from './LedgerRow';
-import { MonthList } from './MonthList';
+import { LedgerList } from './LedgerList';
 import { useLedgerWords } from './useLedgerWords';
 
 const filterInLink = z
@@ -51,49 +50,84 @@ function FoundTotals({ found }: { found: ShownMoney[] }): ReactNode {
   );
 }
 
-export function SearchScreen(): ReactNode {
+const Filters = memo(function Filters({
+  filter,
+  onChange,
+}: {
+  filter: LedgerFilter;
+  onChange(filter: LedgerFilter): void;
+}): ReactNode {
+  const narrow = (change: LedgerFilter): void => onChange({ ...filter, ...change });
+  return (
+    <Row wrap gap="small">
+      <PersonFilter value={filter.memberId} onChange={(memberId) => narrow({ memberId })} />
+      <CategoryFilter value={filter.category} onChange={(category) => narrow({ category })} />
+      <MonthFilter value={filter.month} onChange={(month) => narrow({ month })} />
+    </Row>
+  );
+});
+
+interface ResultsProps {
+  query: string;
+  filter: LedgerFilter;
+  onClear(): void;
+}
+
+const Results = memo(function Results({ query, filter, onClear }: ResultsProps): ReactNode {
   const { t } = useTranslation('ledger');
   const { nameOf } = useGroup();
   const { timeline, load } = useLedger();
-  const linked: LedgerFilter = filterInLink.parse(useLocalSearchParams());
-  const [filter, setFilter] = useState({ ...linked, query: '' });
-  const narrow = (change: Partial<typeof filter>): void => setFilter({ ...filter, ...change });
-
-  // Typing stays ahead of the results in a long ledger.
-  const applied = useDeferredValue(filter);
-  const found = useMemo(
-    () => findRecords(timeline(), applied, nameOf),
-    [timeline, applied, nameOf],
+  const asked = useMemo(() => ({ ...filter, query }), [filter, query]);
+  const found = useMemo(() => findRecords(timeline(), asked, nameOf), [timeline, asked, nameOf]);
+  return (
+    <LedgerList
+      load={load}
+      entries={found}
+      filter={asked}
+      header={found.length > 0 ? <FoundTotals found={found} /> : null}
+      empty={{
+        icon: 'search-outline',
+        title: t('search.emptyTitle'),
+        hint: t('search.emptyHint'),
+        action: { label: t('search.clear'), onPress: onClear },
+      }}
+    />
   );
+});
+
+function Search(): ReactNode {
+  const { t } = useTranslation('ledger');
+  const linked: LedgerFilter = filterInLink.parse(useLocalSearchParams());
+  const [filter, setFilter] = useState(linked);
+  const [query, setQuery] = useState('');
+  // Typing stays ahead of the results.
+  const appliedQuery = useDeferredValue(query.trim());
+  const clear = useCallback(() => {
+    setFilter({});
+    setQuery('');
+  }, []);
 
   return (
-    <GroupScreen title={t('search.title')} parent="expenses">
+    <>
       <Column gap="small" style={styles.controls}>
         <SearchField
           label={t('search.field')}
-          value={filter.query}
-          onChangeText={(query) => narrow({ query })}
+          value={query}
+          onChangeText={setQuery}
           autoFocus={Object.keys(linked).length === 0}
         />
-        <Row wrap gap="small">
-          <PersonFilter value={filter.memberId} onChange={(memberId) => narrow({ memberId })} />
-          <CategoryFilter value={filter.category} onChange={(category) => narrow({ category })} />
-          <MonthFilter value={filter.month} onChange={(month) => narrow({ month })} />
-        </Row>
+        <Filters filter={filter} onChange={setFilter} />
       </Column>
-      <MonthList
-        load={load}
-        entries={found}
-        filter={applied}
-        renderEntry={(record) => <LedgerRow record={record} />}
-        header={found.length > 0 ? <FoundTotals found={found} /> : null}
-        empty={{
-          icon: 'search-outline',
-          title: t('search.emptyTitle'),
-          hint: t('search.emptyHint'),
-          action: { label: t('search.clear'), onPress: () => setFilter({ query: '' }) },
-        }}
-      />
+      <Results query={appliedQuery} filter={filter} onClear={clear} />
+    </>
+  );
+}
+
+export function SearchScreen(): ReactNode {
+  const { t } = useTranslation('ledger');
+  return (
+    <GroupScreen title={t('search.title')} parent="expenses">
+      <Search />
     </GroupScreen>
   );
 }

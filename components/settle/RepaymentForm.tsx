@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormAmount } from '@/components/form/FormAmount';
@@ -13,8 +13,10 @@ import { useCheckedForm } from '@/hooks/useCheckedForm';
 import type { Editing } from '@/hooks/useEditing';
 import { useLedger } from '@/hooks/useLedger';
 import { today } from '@/lib/format/dates';
+import { formatMoney } from '@/lib/format/money';
+import { readsTwoWays } from '@/shared/decimal';
 import { isActive } from '@/shared/members';
-import { writeAmount } from '@/shared/money/amount-text';
+import { readAmount, writeAmount } from '@/shared/money/amount-text';
 
 import { type Leaver, type RepaymentDraft, repaymentDraftSchema } from './repayment-draft';
 import { RepaymentPreview } from './RepaymentPreview';
@@ -49,18 +51,29 @@ function useLeavers({ record }: Editing<'repayments'>): Leaver[] {
 const SIDES = ['fromId', 'toId'] as const;
 
 export function RepaymentForm({ editing }: { editing: Editing<'repayments'> }): ReactNode {
-  const { t } = useTranslation('ledger');
+  const { t } = useTranslation(['ledger', 'expenseEditor']);
   const { currency } = useGroup().group;
   const firstDraft = useFirstDraft(editing);
   const form = useCheckedForm(repaymentDraftSchema(currency, useLeavers(editing)), firstDraft);
   const { control } = form;
   const draft = { ...firstDraft, ...useWatch({ control }) };
+  const { isDirty } = useFormState({ control });
+  // Writing an untouched one would undo someone else's edit, and could reshuffle the settle plan.
+  const isUntouched = editing.record !== undefined && !editing.reopened && !isDirty;
+
+  function amountHint(): string | undefined {
+    const { value } = readAmount(draft.amount, currency);
+    if (value && draft.amount !== firstDraft.amount && readsTwoWays(draft.amount))
+      return t('expenseEditor:readAs', { amount: formatMoney(value, currency) });
+    return editing.record ? undefined : t('repayment.partHint');
+  }
+
   return (
     <RecordEditor
       title={t(editing.record ? 'repayment.editTitle' : 'repayment.newTitle')}
       editing={editing}
       form={form}
-      onSave={editing.save}
+      onSave={async (repayment) => isUntouched || editing.save(repayment)}
     >
       {SIDES.map((side) => (
         <Controller
@@ -83,7 +96,7 @@ export function RepaymentForm({ editing }: { editing: Editing<'repayments'> }): 
         control={control}
         name="amount"
         label={t('fields.amount')}
-        hint={editing.record ? undefined : t('repayment.partHint')}
+        hint={amountHint()}
         currency={currency}
         selectTextOnFocus
       />

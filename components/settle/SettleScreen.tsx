@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GroupScreen } from '@/components/group/GroupScreen';
-import { LedgerRow } from '@/components/ledger/LedgerRow';
-import { MonthList } from '@/components/ledger/MonthList';
+import { LedgerList } from '@/components/ledger/LedgerList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Section } from '@/components/ui/Section';
@@ -19,12 +18,16 @@ import { newestFirst } from '@/shared/money/timeline';
 import { settleSummary } from './settle-summary';
 import { SuggestionCard } from './SuggestionCard';
 
+const CARDS_ON_A_SCREEN = 6;
+
 function Suggestions({ title, transfers }: { title: string; transfers: Transfer[] }): ReactNode {
+  // A large group's other cards follow once the screen has appeared.
+  const count = useDeferredValue(Infinity, CARDS_ON_A_SCREEN);
   if (transfers.length === 0) return null;
   return (
     <Section title={title}>
-      {transfers.map((transfer) => (
-        <SuggestionCard key={transfer.fromId + transfer.toId} transfer={transfer} />
+      {transfers.slice(0, count).map((transfer) => (
+        <SuggestionCard key={transfer.fromId + transfer.toId} {...transfer} />
       ))}
     </Section>
   );
@@ -73,10 +76,9 @@ export function SettleScreen(): ReactNode {
         )
       }
     >
-      <MonthList
+      <LedgerList
         load={load}
         entries={recorded}
-        renderEntry={(repayment) => <LedgerRow record={repayment} />}
         header={
           <Column gap="section">
             <Plan transfers={suggestions} />

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -16,7 +16,7 @@ import { useGroup } from '@/context/GroupContext';
 import { writeAmount } from '@/shared/money/amount-text';
 import { effectOn, type Transfer } from '@/shared/money/balances';
 
-export function SuggestionCard({ transfer }: { transfer: Transfer }): ReactNode {
+export const SuggestionCard = memo(function SuggestionCard(transfer: Transfer): ReactNode {
   const { t } = useTranslation('ledger');
   const { group, myId, href } = useGroup();
   const words = useLedgerWords();
@@ -24,7 +24,6 @@ export function SuggestionCard({ transfer }: { transfer: Transfer }): ReactNode 
   const tone = balanceTone(-effectOn(myId, transfer));
   const payment = words.transfer(transfer, 'due');
 
-  // Unlike `push`, `navigate` opens one editor however often the button is tapped.
   const record = (): void =>
     router.navigate(
       href('expenses/edit-repayment', {
@@ -60,7 +59,7 @@ export function SuggestionCard({ transfer }: { transfer: Transfer }): ReactNode 
       </Row>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.tight, paddingBottom: SPACE.between },

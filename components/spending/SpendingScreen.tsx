@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,18 +10,18 @@ import { LoadState } from '@/components/ui/LoadState';
 import { ScreenBody } from '@/components/ui/Screen';
 import { Column, Row } from '@/components/ui/Stack';
 import { useGroup } from '@/context/GroupContext';
+import { lazyHook } from '@/hooks/useLazy';
 import { useRecords } from '@/hooks/useRecords';
 import type { LedgerFilter } from '@/shared/money/find';
 import { spendingOf } from '@/shared/money/spending';
 import type { Expense } from '@/shared/records/kinds/expenses';
 
-// Through a query and not `lazy`, so that a browser that fails to fetch the code can try again.
-const CHARTS_CODE = { queryKey: ['spending-charts'], queryFn: () => import('./SpendingCharts') };
+const useCharts = lazyHook(() => import('./SpendingCharts'));
 
 function Report({ expenses }: { expenses: Expense[] }): ReactNode {
   const { t } = useTranslation('ledger');
   const { myId } = useGroup();
-  const { data: charts, isError, refetch } = useQuery(CHARTS_CODE);
+  const { part: charts, load, retry } = useCharts();
   const [filter, setFilter] = useState<LedgerFilter>({});
   const narrow = (change: LedgerFilter): void => setFilter({ ...filter, ...change });
   const spending = useMemo(() => spendingOf(expenses, filter), [expenses, filter]);
@@ -51,7 +50,7 @@ function Report({ expenses }: { expenses: Expense[] }): ReactNode {
           onPickMonth={(month) => narrow({ month })}
         />
       ) : (
-        <LoadState load={{ status: isError ? 'error' : 'loading' }} onRetry={refetch} />
+        <LoadState load={load} onRetry={retry} />
       )}
     </ScreenBody>
   );

@@ -7,7 +7,7 @@ import { splitAmount } from '@/shared/money/split';
 import type { FieldsOf } from '@/shared/records/kinds';
 import { type Cost, costFields, expenseSchema } from '@/shared/records/kinds/expenses';
 
-import { type ExpenseDraft, upcomingDay } from './draft';
+import { type DraftChoices, type ExpenseDraft, upcomingDay } from './draft';
 import type { Portions, Problem } from './portions';
 import { type DraftReading, readDraft } from './read-draft';
 
@@ -75,7 +75,7 @@ function payersOf(
 
 /** A schedule whose rhythm is untouched keeps its start, so the 31st survives an edit in February. */
 export function recurrenceOf(
-  { date, repeat: { frequency, endDate } }: ExpenseDraft,
+  { date, repeat: { frequency, endDate } }: DraftChoices,
   schedule?: FieldsOf<'schedules'>,
 ): Recurrence | null {
   if (frequency === 'never') return null;

@@ -44,6 +44,9 @@ export interface ExpenseDraft {
   repeat: { frequency: Frequency | 'never'; endDate: string | null };
 }
 
+/** A draft without what changes key by key in every expense. The category follows the title. */
+export type DraftChoices = Omit<ExpenseDraft, 'title' | 'category' | 'amount' | 'note'>;
+
 type DraftGroup = Pick<MyGroup, 'currency' | 'defaultSplit' | 'memberId'>;
 
 /** What a link may fill in. Whatever it gets wrong is left as it would be. */

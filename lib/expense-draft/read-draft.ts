@@ -3,7 +3,7 @@ import { LIMITS } from '@/shared/limits';
 import { convertMinor, RATE_DECIMALS } from '@/shared/money/convert';
 import { readRate } from '@/shared/money/rate-text';
 
-import type { ExpenseDraft } from './draft';
+import type { DraftChoices } from './draft';
 import { type Portions, type Problem, readMoney, readPortions } from './portions';
 import { previewOwed, readSplit, type Total } from './split-draft';
 
@@ -26,7 +26,7 @@ interface Conversion {
   problem?: Problem;
 }
 
-function convertAtRate(draft: ExpenseDraft, paidMinor: number | undefined, to: string): Conversion {
+function convertAtRate(draft: DraftChoices, paidMinor: number | undefined, to: string): Conversion {
   const { value: rate, problem } = readRate(draft.rate);
   if (problem) return { problem: { code: problem, params: { decimals: RATE_DECIMALS } } };
   if (paidMinor === undefined) return { rate };
@@ -37,13 +37,13 @@ function convertAtRate(draft: ExpenseDraft, paidMinor: number | undefined, to: s
   return { problem: { code, params: { currency: to } } };
 }
 
-function convert(draft: ExpenseDraft, paidMinor: number | undefined, to: string): Conversion {
+function convert(draft: DraftChoices, paidMinor: number | undefined, to: string): Conversion {
   if (draft.convertBy === 'rate') return convertAtRate(draft, paidMinor, to);
   const { value: amountMinor, problem } = readMoney(draft.charged, to);
   return { amountMinor, problem };
 }
 
-function readPayers({ payers }: ExpenseDraft, { currency, amountMinor }: Total): Portions {
+function readPayers({ payers }: DraftChoices, { currency, amountMinor }: Total): Portions {
   const unit = { currency };
   if (!payers.several) {
     const entries = payers.memberIds.map((memberId) => ({ memberId, value: amountMinor ?? 0 }));
@@ -53,7 +53,7 @@ function readPayers({ payers }: ExpenseDraft, { currency, amountMinor }: Total):
 }
 
 export function readDraft(
-  draft: ExpenseDraft,
+  draft: DraftChoices & { amount: string },
   groupCurrency: string,
   members: readonly { id: string }[],
 ): DraftReading {

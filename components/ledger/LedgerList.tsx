@@ -1,45 +1,18 @@
-import { memo, type ReactNode } from 'react';
+import { type ComponentProps, memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { balanceTone } from '@/components/money/BalanceWords';
 import { Text } from '@/components/ui/Text';
 import { useGroup } from '@/context/GroupContext';
 import type { ShownMoney } from '@/hooks/useLedger';
 import { formatMoney } from '@/lib/format/money';
 import type { Shown } from '@/lib/sync/overlay';
-import { effectOn } from '@/shared/money/balances';
 import { partsIn } from '@/shared/money/statement';
 import { isRepayment } from '@/shared/money/timeline';
-import type { Expense } from '@/shared/records/kinds/expenses';
 
+import { MonthList } from './MonthList';
+import { MyPart } from './MyPart';
 import { RecordCard } from './RecordCard';
 import { useLedgerWords } from './useLedgerWords';
-
-/** What an expense means for me: a few words, then the amount. */
-export function MyPart({ expense }: { expense: Expense }): ReactNode {
-  const { t } = useTranslation('ledger');
-  const { myId } = useGroup();
-  const words = useLedgerWords();
-  const effectMinor = effectOn(myId, expense);
-  const tone = balanceTone(effectMinor);
-  if (tone === 'muted') {
-    return (
-      <Text variant="caption" color={tone}>
-        {t(partsIn(expense, myId) ? 'myPart.even' : 'myPart.none')}
-      </Text>
-    );
-  }
-  return (
-    <>
-      <Text variant="caption" color={tone}>
-        {t(`myPart.${expense.kind}.${tone}`)}
-      </Text>
-      <Text variant="strong" color={tone} figures>
-        {words.money(Math.abs(effectMinor))}
-      </Text>
-    </>
-  );
-}
 
 function ExpenseRow({ expense }: { expense: Shown<'expenses'> }): ReactNode {
   const { t } = useTranslation('ledger');
@@ -78,10 +51,23 @@ function RepaymentRow({ repayment }: { repayment: Shown<'repayments'> }): ReactN
   );
 }
 
-export const LedgerRow = memo(function LedgerRow({ record }: { record: ShownMoney }): ReactNode {
+const LedgerRow = memo(function LedgerRow({ record }: { record: ShownMoney }): ReactNode {
   return isRepayment(record) ? (
     <RepaymentRow repayment={record} />
   ) : (
     <ExpenseRow expense={record} />
   );
 });
+
+type Props = Omit<ComponentProps<typeof MonthList<ShownMoney>>, 'renderEntry' | 'typeOf'>;
+
+/** Expenses and repayments, under their months. */
+export function LedgerList(props: Props): ReactNode {
+  return (
+    <MonthList
+      {...props}
+      typeOf={(record) => (isRepayment(record) ? 'repayment' : 'expense')}
+      renderEntry={(record) => <LedgerRow record={record} />}
+    />
+  );
+}
