@@ -114,7 +114,7 @@ test('edits and deletes can be undone, restored later, and read offline in the h
   await button(page, 'Back').click();
   await expectBalances(page, 'You get back €12.50');
   await page.context().setOffline(false);
-  await expect.poll(() => ben.balances()).toEqual([1250, -1250]);
+  await expect.poll(() => ben.balances()).toEqual([1250, -1250, 0]);
 });
 
 test('a long ledger keeps its place, and mounts few rows, under another screen', async ({
