@@ -4,8 +4,7 @@ const YEAR = new Date().getFullYear() + 2;
 
 async function pickMarchDay(page, fieldName: RegExp, day: number) {
   await button(page, fieldName).click();
-  await page.getByTestId(`react-native-paper-dates-day-${YEAR}-2-${day}`).click();
-  await button(page, 'Done').click();
+  await page.getByRole('radio', { name: `Mar ${day}, ${YEAR}` }).click();
 }
 
 test('an all-day event shows on each of its days, on both sides of the date line', async ({
@@ -22,6 +21,20 @@ test('an all-day event shows on each of its days, on both sides of the date line
   await benPage.clock.setSystemTime(`${YEAR}-03-02T12:00:00Z`);
 
   await field(anaPage, 'Title').fill('Ski trip');
+  await button(anaPage, 'Start time: 9:00 AM').click();
+  for (const name of ['PM', '12', ':35'])
+    await anaPage.getByRole('radio', { name, exact: true }).click();
+  await button(anaPage, 'A minute later').click();
+  await expectAccessible(anaPage);
+  await button(anaPage, 'Done').click();
+  await expect(button(anaPage, 'End time: 1:36 PM')).toBeVisible();
+  await button(anaPage, /^Start date/).click();
+  await button(anaPage, `Show ${YEAR + 1}`).click();
+  await button(anaPage, 'Previous month').click();
+  await expect(text(anaPage, `February ${YEAR + 1}`)).toBeVisible();
+  await expectAccessible(anaPage);
+  await anaPage.keyboard.press('Escape');
+
   await anaPage.getByRole('switch', { name: 'All day' }).click();
   await pickMarchDay(anaPage, /^End date/, 9);
   await button(anaPage, 'Save').click();
@@ -57,8 +70,8 @@ test('an all-day event shows on each of its days, on both sides of the date line
   await button(anaPage, 'Back').click();
   await expect(button(anaPage, 'Open the itinerary')).toBeVisible();
 
-  await button(anaPage, 'Delete event').click();
   await button(anaPage, 'Delete').click();
+  await anaPage.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
   await expect(text(benPage, 'Nothing coming up')).toBeVisible();
   expect(await ben.list('places')).toMatchObject([{ name: 'Innsbruck', address: 'Austria' }]);
 });

@@ -103,6 +103,7 @@ test('a ticket chosen offline survives a restart, reaches a second member and re
   const benPage = await openApp(ben.person, `${ben.path}/documents`);
 
   await button(page, 'Event: No event').click();
+  await expectAccessible(page);
   await button(page, /Flight to Lisbon/).click();
   await page.context().setOffline(true);
   await chooseFile(page, 'Boarding pass.png', 'image/png', PNG);

@@ -9,7 +9,7 @@ import type { Geometry } from 'geojson';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 
-import type { Shapes } from '@/lib/map/page/tiles';
+import type { Shapes } from '@/lib/map/page/outlines';
 import { packTowns, type TownTable } from '@/lib/map/towns';
 
 interface City {

@@ -1,3 +1,8 @@
+import { addMonths } from 'date-fns/addMonths';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { MonthGrid } from '@/components/ui/MonthGrid';
+import { SPACE } from '@/constants/layout';
 import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,11 +15,10 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useGroup } from '@/context/GroupContext';
 import { useClock } from '@/hooks/useClock';
-import { agendaRows, dayRows } from '@/lib/calendar/schedule';
-import { dayOf, formatDay } from '@/lib/format/dates';
+import { agendaRows, dayRows, eventsOn } from '@/lib/calendar/schedule';
+import { dateOf, dayOf, formatDay } from '@/lib/format/dates';
 
 import { EventCard } from './EventCard';
-import { MonthGrid } from './MonthGrid';
 import { useSchedule } from './useSchedule';
 
 const VIEWS = ['month', 'agenda'] as const;
@@ -32,17 +36,23 @@ export function CalendarScreen(): ReactNode {
   const [rowCount, setRowCount] = useState(AGENDA_PAGE);
   const isMonth = view === 'month';
   const selected = (isMonth && picked) || today;
+  const month = dateOf(selected);
 
   const rows = useMemo(
     () => (isMonth ? dayRows(schedule, selected) : agendaRows(schedule, selected, rowCount)),
     [isMonth, schedule, selected, rowCount],
   );
-  const add = (): void => router.push(href('calendar/edit', { day: selected }));
+  const add = (): void => router.navigate(href('calendar/edit', { day: selected }));
   const toToday = {
     label: t('common:dates.today'),
     spokenLabel: t('goToToday'),
     onPress: () => setPicked(null),
   };
+
+  function marksOn(day: string, dayName: string): { count: number; label: string } {
+    const count = eventsOn(schedule, day).length;
+    return { count, label: t('dayWithEvents', { day: dayName, count }) };
+  }
 
   return (
     <ToolScreen tool="calendar" add={{ label: t('add'), onPress: add }}>
@@ -68,12 +78,16 @@ export function CalendarScreen(): ReactNode {
               onChange={setView}
             />
             {isMonth && (
-              <MonthGrid
-                schedule={schedule}
-                today={today}
-                selected={selected}
-                onSelect={setPicked}
-              />
+              <Card style={styles.month}>
+                <MonthGrid
+                  month={month}
+                  today={today}
+                  selected={selected}
+                  marksOn={marksOn}
+                  onTurn={(months) => setPicked(dayOf(addMonths(month, months)))}
+                  onSelect={setPicked}
+                />
+              </Card>
             )}
           </Column>
         }
@@ -92,3 +106,7 @@ export function CalendarScreen(): ReactNode {
     </ToolScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  month: { padding: SPACE.small },
+});

@@ -18,7 +18,7 @@ export function EventCard({ event, day }: { event: Shown<'events'>; day?: string
   const { colors } = useTheme();
   const place = useRecord('places', event.placeId).record;
   return (
-    <Card style={styles.card} onPress={() => router.push(href(`calendar/${event.id}`))}>
+    <Card style={styles.card} onPress={() => router.navigate(href(`calendar/${event.id}`))}>
       <View
         style={[styles.stripe, { backgroundColor: colors[event.allDay ? 'secondary' : 'primary'] }]}
       />

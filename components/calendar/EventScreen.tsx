@@ -1,4 +1,5 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { DetailScreen } from '@/components/group/DetailScreen';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,51 +9,48 @@ import { EventPlaces } from '@/components/map/EventPlaces';
 import { PendingBadge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
 import { LoadState } from '@/components/ui/LoadState';
-import { ScreenBody } from '@/components/ui/Screen';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useGroup } from '@/context/GroupContext';
-import { useAction } from '@/hooks/useAction';
 import { useRecord } from '@/hooks/useRecords';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { describeWhen } from '@/lib/calendar/event-words';
 import { confirm } from '@/lib/confirm';
-import { goBack } from '@/lib/navigation';
-import type { Shown } from '@/lib/sync/overlay';
 
-function EventActions({ id }: { id: string }): ReactNode {
+export function EventScreen(): ReactNode {
   const { t } = useTranslation(['calendar', 'common']);
-  const { href } = useGroup();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { group, href, nameOf } = useGroup();
+  const { record: event, load } = useRecord('events', id);
   const writer = useRecordWriter('events');
+
   // It asks first, since an undo could not bring back what was linked to the event.
-  const remove = useAction(async () => {
-    const question = {
+  async function remove(): Promise<boolean> {
+    const isSure = await confirm({
       title: t('deleteTitle'),
       message: t('deleteHint'),
       confirmLabel: t('common:actions.delete'),
       destructive: true,
-    };
-    if ((await confirm(question)) && (await writer.remove(id))) goBack(href('calendar'));
-  });
-  return (
-    <>
-      <IconButton icon="trash-outline" color="error" label={t('delete')} onPress={remove.run} />
-      <IconButton
-        icon="create-outline"
-        label={t('editTitle')}
-        onPress={() => router.push(href('calendar/edit', { id }))}
-      />
-    </>
-  );
-}
+    });
+    return isSure && writer.remove(id);
+  }
 
-function EventDetail({ event }: { event: Shown<'events'> }): ReactNode {
-  const { t } = useTranslation('calendar');
-  const { group, nameOf } = useGroup();
+  if (!event) {
+    return (
+      <GroupScreen title={t('event')} parent="calendar">
+        <LoadState load={load} />
+      </GroupScreen>
+    );
+  }
   return (
-    <ScreenBody>
+    <DetailScreen
+      title={event.title}
+      kindName={t('event')}
+      parent="calendar"
+      editorHref={href('calendar/edit', { id })}
+      onDelete={remove}
+    >
       <Card>
         <Row>
           <IconDisc name="time-outline" />
@@ -66,23 +64,8 @@ function EventDetail({ event }: { event: Shown<'events'> }): ReactNode {
         </Row>
         {event.notes ? <Text selectable>{event.notes}</Text> : null}
       </Card>
-      {group.tools.includes('map') && <EventPlaces eventId={event.id} placeId={event.placeId} />}
-      {group.tools.includes('documents') && <LinkedDocuments eventId={event.id} />}
-    </ScreenBody>
-  );
-}
-
-export function EventScreen(): ReactNode {
-  const { t } = useTranslation('calendar');
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const { record: event, load } = useRecord('events', id);
-  return (
-    <GroupScreen
-      title={event?.title ?? t('event')}
-      parent="calendar"
-      actions={event && <EventActions id={id} />}
-    >
-      {event ? <EventDetail event={event} /> : <LoadState load={load} />}
-    </GroupScreen>
+      {group.tools.includes('map') && <EventPlaces eventId={id} placeId={event.placeId} />}
+      <LinkedDocuments eventId={id} />
+    </DetailScreen>
   );
 }

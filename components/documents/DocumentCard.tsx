@@ -24,7 +24,7 @@ export function DocumentCard({ document, hideEvent }: Props): ReactNode {
   const { href } = useGroup();
   const event = useLinked('events', hideEvent ? null : document.eventId);
   return (
-    <Card onPress={() => router.push(href(`documents/${document.id}`))}>
+    <Card onPress={() => router.navigate(href(`documents/${document.id}`))}>
       <Item
         leading={<IconDisc name={iconOfDocument(document)} />}
         title={document.title}

@@ -18,7 +18,7 @@ import { queueFile } from '@/lib/documents/document-files';
 import { DOCUMENT_KINDS, documentSchema } from '@/shared/records/kinds/documents';
 
 import { KIND_ICONS } from './document-looks';
-import { EventField } from './EventField';
+import { EventField } from '@/components/calendar/EventField';
 import { type ChosenFile, FileField } from './FileField';
 import { useAnswer } from './useAnswer';
 import { useLinked } from './useDocuments';

@@ -1,3 +1,4 @@
+import { DetailScreen } from '@/components/group/DetailScreen';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,6 @@ import { Card } from '@/components/ui/Card';
 import { Icon, IconDisc } from '@/components/ui/Icon';
 import { Item } from '@/components/ui/Item';
 import { LoadState } from '@/components/ui/LoadState';
-import { ScreenBody } from '@/components/ui/Screen';
 import { KIND_REGISTRY, TOOL_REGISTRY } from '@/constants/tools';
 import { useGroup } from '@/context/GroupContext';
 import { useRecord } from '@/hooks/useRecords';
@@ -15,7 +15,6 @@ import { formatInstant } from '@/lib/format/dates';
 
 import { describeDocument, iconOfDocument } from './document-looks';
 import { DocumentPreview } from './DocumentPreview';
-import { EditAndDelete } from './EditAndDelete';
 import { UploadProgress } from './UploadProgress';
 import { useDeleteDocument } from './useDeleteDocument';
 import { useLinked } from './useDocuments';
@@ -55,32 +54,27 @@ export function DocumentScreen(): ReactNode {
 
   const { eventId, expenseId, uploadedBy } = document;
   return (
-    <GroupScreen
+    <DetailScreen
       title={document.title}
+      kindName={t('detail.title')}
       parent="documents"
-      actions={
-        <EditAndDelete
-          editorHref={href('documents/edit', { id })}
-          onDelete={() => deleteDocument(document)}
-        />
-      }
+      editorHref={href('documents/edit', { id })}
+      onDelete={() => deleteDocument(document)}
     >
-      <ScreenBody>
-        {document.pending && <UploadProgress documentId={id} />}
-        <DocumentPreview key={id} document={document} />
-        <Card>
-          <Item
-            leading={<IconDisc name={iconOfDocument(document)} />}
-            title={describeDocument(document)}
-            subtitle={t(uploadedBy === myId ? 'detail.addedByMe' : 'detail.addedBy', {
-              name: nameOf(uploadedBy),
-              when: formatInstant(document.createdAt),
-            })}
-          />
-          {eventId ? <LinkedItem kind="events" id={eventId} /> : null}
-          {expenseId ? <LinkedItem kind="expenses" id={expenseId} /> : null}
-        </Card>
-      </ScreenBody>
-    </GroupScreen>
+      {document.pending && <UploadProgress documentId={id} />}
+      <DocumentPreview key={id} document={document} />
+      <Card>
+        <Item
+          leading={<IconDisc name={iconOfDocument(document)} />}
+          title={describeDocument(document)}
+          subtitle={t(uploadedBy === myId ? 'detail.addedByMe' : 'detail.addedBy', {
+            name: nameOf(uploadedBy),
+            when: formatInstant(document.createdAt),
+          })}
+        />
+        {eventId ? <LinkedItem kind="events" id={eventId} /> : null}
+        {expenseId ? <LinkedItem kind="expenses" id={expenseId} /> : null}
+      </Card>
+    </DetailScreen>
   );
 }

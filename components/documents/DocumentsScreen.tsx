@@ -21,8 +21,8 @@ export function DocumentsScreen(): ReactNode {
   const { requests, load: requestsLoad } = useRequests();
   const openCount = requests.filter(({ status }) => status === 'open').length;
 
-  const upload = (): void => router.push(href('documents/edit'));
-  const ask = (): void => router.push(href('documents/edit-request'));
+  const upload = (): void => router.navigate(href('documents/edit'));
+  const ask = (): void => router.navigate(href('documents/edit-request'));
   const add =
     view === 'files'
       ? { label: t('add'), onPress: upload }
@@ -77,5 +77,5 @@ export function DocumentsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  views: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.small },
+  views: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.small },
 });

@@ -51,7 +51,7 @@ function Receipts({ expenseId }: { expenseId: string }): ReactNode {
         icon="attach"
         look="tinted"
         tone="secondary"
-        onPress={() => router.push(href('documents/edit', { expenseId, title }))}
+        onPress={() => router.navigate(href('documents/edit', { expenseId, title }))}
       />
     </Section>
   );

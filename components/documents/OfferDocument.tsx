@@ -8,7 +8,7 @@ import { useRecords } from '@/hooks/useRecords';
 import type { GroupDocument } from '@/shared/records/kinds/documents';
 
 import { describeDocument, iconOfDocument } from './document-looks';
-import { PickSheet } from './PickSheet';
+import { PickSheet, searchByTitle } from '@/components/ui/PickSheet';
 import { latestFirst } from './useDocuments';
 
 interface Props extends Omit<ComponentProps<typeof Button>, 'onPress'> {
@@ -31,11 +31,7 @@ export function OfferDocument({
   const { href } = useGroup();
   const { records } = useRecords('documents');
   const [isPicking, setPicking] = useState(false);
-
-  function upload(): void {
-    setPicking(false);
-    router.push(href('documents/edit', editorQuery));
-  }
+  const upload = (): void => router.navigate(href('documents/edit', editorQuery));
 
   return (
     <>
@@ -44,15 +40,14 @@ export function OfferDocument({
         <PickSheet
           title={t('offer.title')}
           searchLabel={t('offer.search')}
-          entries={records.filter(mightServe).sort(latestFirst)}
+          create={{ label: t('offer.upload'), icon: 'cloud-upload-outline', onPress: upload }}
+          search={searchByTitle(records.filter(mightServe).sort(latestFirst))}
           describe={describeDocument}
           iconOf={iconOfDocument}
           chosenId={chosenId}
           onPick={onPick}
           onClose={() => setPicking(false)}
-        >
-          <Button label={t('offer.upload')} icon="cloud-upload-outline" onPress={upload} />
-        </PickSheet>
+        />
       )}
     </>
   );

@@ -53,7 +53,7 @@ export function RequestCard({ request }: { request: ShownRequest }): ReactNode {
           />
         }
         title={request.title}
-        onPress={() => router.push(href(`documents/requests/${request.id}`))}
+        onPress={() => router.navigate(href(`documents/requests/${request.id}`))}
       >
         <RequestStanding request={request} />
       </Item>

@@ -1,3 +1,4 @@
+import { DetailScreen } from '@/components/group/DetailScreen';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,23 +10,19 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Item } from '@/components/ui/Item';
 import { LoadState } from '@/components/ui/LoadState';
-import { ScreenBody } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Column } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { useGroup } from '@/context/GroupContext';
 import { useRecords } from '@/hooks/useRecords';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { ownRecordId } from '@/shared/records/own-record-id';
 
 import { AnswerButton } from './AnswerButton';
-import { EditAndDelete } from './EditAndDelete';
 import { RequestStanding } from './RequestCard';
 import { useAnswer } from './useAnswer';
 import { type ShownRequest, useRequests } from './useDocuments';
 
-/** A longer title says what is wanted in detail, so it is shown whole below the header. */
-const LONGEST_HEADER_TITLE = 40;
+const PARENT = 'documents?view=requests';
 
 function Answered({ request }: { request: ShownRequest }): ReactNode {
   const { t } = useTranslation('documents');
@@ -45,7 +42,7 @@ function Answered({ request }: { request: ShownRequest }): ReactNode {
             subtitle={documents.get(documentId)?.title}
             pending={memberId === myId && myAnswer?.pending}
             trailing={<Icon name="chevron-forward" color="muted" />}
-            onPress={() => router.push(href(`documents/${documentId}`))}
+            onPress={() => router.navigate(href(`documents/${documentId}`))}
           />
         ))}
       </Card>
@@ -83,49 +80,40 @@ export function RequestScreen(): ReactNode {
 
   if (!request || load.status !== 'ready') {
     return (
-      <GroupScreen title={t('requests.title')} parent="documents">
+      <GroupScreen title={t('requests.title')} parent={PARENT}>
         <LoadState load={load} />
       </GroupScreen>
     );
   }
 
   const { title, askedIds, awaitedIds, fulfilled } = request;
-  const fitsHeader = title.length <= LONGEST_HEADER_TITLE;
   const leftIds = askedIds.filter((asked) => !fulfilled[asked] && !awaitedIds.includes(asked));
   return (
-    <GroupScreen
-      title={fitsHeader ? title : t('requests.title')}
-      parent="documents"
-      actions={
-        <EditAndDelete
-          editorHref={href('documents/edit-request', { id })}
-          onDelete={() => writer.removeWithUndo([id])}
-        />
-      }
+    <DetailScreen
+      title={title}
+      kindName={t('requests.title')}
+      parent={PARENT}
+      editorHref={href('documents/edit-request', { id })}
+      onDelete={() => writer.removeWithUndo([id])}
     >
-      <ScreenBody>
-        <Column gap="small">
-          {!fitsHeader && <Text variant="strong">{title}</Text>}
-          <RequestStanding request={request} />
+      <RequestStanding request={request} />
+      {askedIds.includes(myId) && (
+        <Column gap="tight">
+          <AnswerButton request={request} />
+          {myId in fulfilled && (
+            <Button
+              label={t('requests.takeBack')}
+              look="plain"
+              tone="muted"
+              compact
+              onPress={() => void answer(id, null)}
+            />
+          )}
         </Column>
-        {askedIds.includes(myId) && (
-          <Column gap="tight">
-            <AnswerButton request={request} />
-            {myId in fulfilled && (
-              <Button
-                label={t('requests.takeBack')}
-                look="plain"
-                tone="muted"
-                compact
-                onPress={() => void answer(id, null)}
-              />
-            )}
-          </Column>
-        )}
-        <Answered request={request} />
-        <Unanswered title={t('requests.awaited')} memberIds={awaitedIds} />
-        <Unanswered title={t('requests.left')} memberIds={leftIds} />
-      </ScreenBody>
-    </GroupScreen>
+      )}
+      <Answered request={request} />
+      <Unanswered title={t('requests.awaited')} memberIds={awaitedIds} />
+      <Unanswered title={t('requests.left')} memberIds={leftIds} />
+    </DetailScreen>
   );
 }

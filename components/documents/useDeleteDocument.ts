@@ -13,7 +13,7 @@ export function useDeleteDocument(): (document: GroupDocument) => Promise<boolea
   const { outbox } = useAccount().replica;
   const writer = useRecordWriter('documents');
 
-  return async ({ id, fileRef }) => {
+  return async ({ id }) => {
     const confirmed = await confirm({
       title: t('detail.deleteTitle'),
       message: t('detail.deleteHint'),
@@ -22,10 +22,11 @@ export function useDeleteDocument(): (document: GroupDocument) => Promise<boolea
     });
     if (!confirmed) return false;
 
-    // A file that has not left the device never does.
+    // A file that has not left the device never does. The delete goes out all the same, since an
+    // upload whose reply was lost looks no different.
     const upload = outbox.pending.find((write) => write.id === id && write.file);
-    if (!upload || fileRef || uploadProgress.get().has(id)) return writer.remove(id);
-    await outbox.remove(outbox.pending.filter((write) => dependsOn(write, upload)));
-    return true;
+    if (upload && !uploadProgress.get().has(id))
+      await outbox.remove(outbox.pending.filter((write) => dependsOn(write, upload)));
+    return writer.remove(id);
   };
 }

@@ -33,7 +33,7 @@ export function EventPlaces({
   const action = {
     label: t(`itinerary.${verb}`),
     spokenLabel: t(`itinerary.${verb}Spoken`),
-    onPress: () => router.push(href('map/itinerary', { eventId })),
+    onPress: () => router.navigate(href('map/itinerary', { eventId })),
   };
   return (
     <>

@@ -3,7 +3,7 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { EventField } from '@/components/documents/EventField';
+import { EventField } from '@/components/calendar/EventField';
 import { GroupScreen } from '@/components/group/GroupScreen';
 import { Card } from '@/components/ui/Card';
 import { DragList } from '@/components/ui/DragList';

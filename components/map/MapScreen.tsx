@@ -57,11 +57,11 @@ function PlaceList({ onPick }: { onPick(spot: Spot): void }): ReactNode {
 function Selection({ spot, onClose }: { spot: Spot; onClose(): void }): ReactNode {
   const { t } = useTranslation('map');
   const { href } = useGroup();
-  const edit = (): void => router.push(href('map/edit', { id: spot.id }));
+  const edit = (): void => router.navigate(href('map/edit', { id: spot.id }));
 
   function save(): void {
     const name = spot.unsaved === 'town' ? spot.name : '';
-    router.push(
+    router.navigate(
       href('map/edit', { at: formatCoordinates(spot), name, address: spot.address ?? '' }),
     );
     onClose();
@@ -106,7 +106,7 @@ export function MapScreen(): ReactNode {
   return (
     <ToolScreen
       tool="map"
-      add={{ label: t('add'), onPress: () => router.push(href('map/edit')) }}
+      add={{ label: t('add'), onPress: () => router.navigate(href('map/edit')) }}
       actions={
         <Button
           label={t('itinerary.title')}
@@ -114,7 +114,7 @@ export function MapScreen(): ReactNode {
           look="plain"
           compact
           style={styles.itinerary}
-          onPress={() => router.push(href('map/itinerary'))}
+          onPress={() => router.navigate(href('map/itinerary'))}
         />
       }
     >
@@ -128,7 +128,7 @@ export function MapScreen(): ReactNode {
             focus={focus}
             onSelect={(id) => setPicked(byId.get(id) ?? picked)}
             onHold={(position) =>
-              router.push(href('map/edit', { at: formatCoordinates(position) }))
+              router.navigate(href('map/edit', { at: formatCoordinates(position) }))
             }
             onLocate={locate.run}
           />

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import {
   type ComponentType,
   type ReactNode,
@@ -15,9 +14,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { LoadState } from '@/components/ui/LoadState';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/layout';
-import { useAccount } from '@/context/SessionContext';
 import { useTheme } from '@/hooks/useTheme';
-import { useWatched } from '@/hooks/useWatched';
+import { lazyHook } from '@/hooks/useLazy';
 import { tapFeedback } from '@/lib/device/haptics';
 import { loadMapPage } from '@/lib/map/bundled';
 import type { Command, Focus, Point, Report } from '@/lib/map/messages';
@@ -42,10 +40,10 @@ interface MapParts {
 
 const EVERY_PIN: Focus = { on: 'pins' };
 
-async function loadParts(): Promise<MapParts> {
+const useMapParts = lazyHook(async (): Promise<MapParts> => {
   const [html, { RouteLine }] = await Promise.all([loadMapPage(), import('./RouteLine')]);
   return { html, RouteLine };
-}
+});
 
 function LoadedMap({
   html,
@@ -123,27 +121,14 @@ function LoadedMap({
 
 /** The bundled map. Its code and data load when the first one shows. */
 export function MapView({ style, ...props }: Props & { style: StyleProp<ViewStyle> }): ReactNode {
-  const online = useWatched(useAccount().replica.online);
-  const { data, isFetching, refetch } = useQuery({
-    queryKey: ['map', 'parts'],
-    queryFn: loadParts,
-  });
-  const failure = online ? 'error' : 'offline';
-  // A browser that first opens the map without signal has to fetch it later.
-  useEffect(() => {
-    if (online && !data) void refetch({ cancelRefetch: false });
-  }, [online, data, refetch]);
-
+  const { part, load, retry } = useMapParts();
   return (
     <Card style={[styles.map, style]}>
-      {data ? (
-        <LoadedMap {...props} {...data} />
+      {part ? (
+        <LoadedMap {...props} {...part} />
       ) : (
         <ScrollView>
-          <LoadState
-            load={{ status: isFetching ? 'loading' : failure }}
-            onRetry={() => void refetch()}
-          />
+          <LoadState load={load} onRetry={retry} />
         </ScrollView>
       )}
     </Card>

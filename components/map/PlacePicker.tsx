@@ -1,10 +1,8 @@
 import { router } from 'expo-router';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { SearchField } from '@/components/ui/SearchField';
-import { Sheet } from '@/components/ui/Sheet';
+import { SearchSheet } from '@/components/ui/SearchSheet';
 import { useGroup } from '@/context/GroupContext';
 import { useServices } from '@/context/ServicesContext';
 import { useRecords } from '@/hooks/useRecords';
@@ -28,7 +26,6 @@ export function PlacePicker({ visible, title, onPick, onClose }: Props): ReactNo
   const { newId } = useServices();
   const { records, byId } = useRecords('places');
   const writer = useRecordWriter('places');
-  const [query, setQuery] = useState('');
 
   // Set while the place editor is open, so that what I save there comes back as the pick.
   const knownBeforeEditor = useRef<typeof byId>(null);
@@ -40,29 +37,27 @@ export function PlacePicker({ visible, title, onPick, onClose }: Props): ReactNo
     if (added) onPick(added.id);
   }, [records, myId, visible, onPick]);
 
-  function close(): void {
-    setQuery('');
-    onClose();
-  }
-
-  function openEditor(): void {
-    close();
+  function openEditor(name: string): void {
     knownBeforeEditor.current = byId;
-    router.push(href('map/edit', { name: query.trim() }));
+    router.navigate(href('map/edit', { name }));
   }
 
   async function pick(spot: Spot): Promise<void> {
-    close();
+    onClose();
     if (!spot.unsaved) return onPick(spot.id);
     const id = newId();
     if (await writer.put(id, placeSchema.parse(spot))) onPick(id);
   }
 
   return (
-    <Sheet tall visible={visible} title={title} onClose={close}>
-      <SearchField label={t('search')} value={query} onChangeText={setQuery} />
-      <Button label={t('newTitle')} icon="add" look="tinted" compact onPress={openEditor} />
-      <SpotResults query={query} onPick={(spot) => void pick(spot)} />
-    </Sheet>
+    visible && (
+      <SearchSheet
+        title={title}
+        searchLabel={t('search')}
+        create={{ label: t('newTitle'), icon: 'add', onPress: openEditor }}
+        onClose={onClose}
+        renderResults={(query) => <SpotResults query={query} onPick={(spot) => void pick(spot)} />}
+      />
+    )
   );
 }

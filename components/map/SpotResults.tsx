@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '@/constants/layout';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,7 +24,11 @@ export function SpotResults({
       bare
       load={load}
       items={spots}
-      renderItem={(spot) => <SpotItem spot={spot} onPress={() => onPick(spot)} />}
+      renderItem={(spot) => (
+        <View style={styles.result}>
+          <SpotItem spot={spot} onPress={() => onPick(spot)} />
+        </View>
+      )}
       header={townsMissing ? <Notice message={t('townsMissing')} /> : null}
       empty={
         query.trim()
@@ -32,3 +38,7 @@ export function SpotResults({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  result: { paddingBottom: SPACE.small },
+});

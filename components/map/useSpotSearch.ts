@@ -1,3 +1,4 @@
+import { lazyHook } from '@/hooks/useLazy';
 import { useQuery } from '@tanstack/react-query';
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 
@@ -15,6 +16,8 @@ import type { Place, Position } from '@/shared/records/kinds/places';
 import type { Spot } from './spot';
 
 const TYPING_PAUSE_MS = 300;
+
+const useTowns = lazyHook(loadTowns);
 
 function unsavedSpot(
   unsaved: Spot['unsaved'],
@@ -65,11 +68,7 @@ export function useSpotSearch(typed: string): { spots: Spot[]; load: Load; towns
   const query = useDeferredValue(typed.trim());
   const { records, byId, load } = useRecords('places');
   const fromServer = useServerMatches(query);
-  const {
-    data: towns,
-    isLoading,
-    isError,
-  } = useQuery({ queryKey: ['map', 'towns'], queryFn: loadTowns, enabled: query !== '' });
+  const { part: towns, load: townsLoad } = useTowns();
 
   const spots = useMemo(() => {
     // The phone's copy answers at once and knows my pending edits. The server adds what it lacks.
@@ -77,10 +76,12 @@ export function useSpotSearch(typed: string): { spots: Spot[]; load: Load; towns
     return findSpots(query, [...records, ...notYetHere], towns);
   }, [query, records, byId, fromServer, towns]);
 
-  const loadIfEmpty: Load = isLoading ? { status: 'loading' } : load;
+  const lacksTowns = query !== '' && !towns;
+  const awaitsTowns = lacksTowns && townsLoad.status === 'loading';
+  const loadIfEmpty = awaitsTowns ? townsLoad : load;
   return {
     spots,
     load: spots.length > 0 ? { status: 'ready' } : loadIfEmpty,
-    townsMissing: isError,
+    townsMissing: lacksTowns && !awaitsTowns,
   };
 }

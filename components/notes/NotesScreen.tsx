@@ -19,7 +19,7 @@ function NoteCard({ note }: { note: Shown<'notes'> }): ReactNode {
   const { t } = useTranslation('notes');
   const { href, nameOrYou } = useGroup();
   return (
-    <Card onPress={() => router.push(href('notes/edit', { id: note.id }))}>
+    <Card onPress={() => router.navigate(href('notes/edit', { id: note.id }))}>
       <Item title={note.title} subtitle={note.body.slice(0, PREVIEW_LENGTH)} pending={note.pending}>
         <Text variant="caption" color="muted">
           {t('edited', { name: nameOrYou(note.updatedBy), when: formatInstant(note.updatedAt) })}
@@ -37,7 +37,7 @@ export function NotesScreen(): ReactNode {
     () => [...records].sort((a, b) => descending(a.updatedAt, b.updatedAt)),
     [records],
   );
-  const add = (): void => router.push(href('notes/edit'));
+  const add = (): void => router.navigate(href('notes/edit'));
   return (
     <ToolScreen tool="notes" add={{ label: t('add'), onPress: add }}>
       <List

@@ -12,13 +12,12 @@ import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/layout';
 import { useGroup } from '@/context/GroupContext';
 import { useClock } from '@/hooks/useClock';
-import { useRecords } from '@/hooks/useRecords';
+import { useOwnRecordWriter } from '@/hooks/useOwnRecordWriter';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { formatInstant } from '@/lib/format/dates';
 import { choicesIn, tally, toggleChoice } from '@/lib/polls/tally';
 import type { Shown } from '@/lib/sync/overlay';
 import { isClosed } from '@/shared/records/kinds/polls';
-import { ownRecordId } from '@/shared/records/own-record-id';
 
 import { PollOptionRow } from './PollOptionRow';
 import { usePollVotes } from './usePollVotes';
@@ -27,8 +26,7 @@ export function PollCard({ poll }: { poll: Shown<'polls'> }): ReactNode {
   const { t } = useTranslation(['polls', 'common']);
   const { href, myId } = useGroup();
   const pollWriter = useRecordWriter('polls');
-  const voteWriter = useRecordWriter('votes');
-  const votesById = useRecords('votes').byId;
+  const vote = useOwnRecordWriter('votes');
   const votes = usePollVotes(poll.id);
   const closed = useClock((now) => isClosed(poll, now.toISOString()));
   const results = tally(poll, votes);
@@ -38,13 +36,11 @@ export function PollCard({ poll }: { poll: Shown<'polls'> }): ReactNode {
   const aboutPoll = (label: string): string =>
     t('common:labelAndValue', { label, value: question });
 
-  async function choose(optionId: string): Promise<void> {
-    const voteId = ownRecordId(id, myId);
+  function choose(optionId: string): void {
     const mine = results
       .filter(({ voterIds }) => voterIds.includes(myId))
       .map((option) => option.id);
-    if (votesById.get(voteId)?.deleted && !(await voteWriter.restore(voteId))) return;
-    await voteWriter.put(voteId, { pollId: id, optionIds: toggleChoice(mine, optionId, multi) });
+    void vote(id, { pollId: id, optionIds: toggleChoice(mine, optionId, multi) });
   }
 
   function reopen(): void {
@@ -62,7 +58,7 @@ export function PollCard({ poll }: { poll: Shown<'polls'> }): ReactNode {
           icon="create-outline"
           color="muted"
           label={aboutPoll(t('editTitle'))}
-          onPress={() => router.push(href('polls/edit', { id }))}
+          onPress={() => router.navigate(href('polls/edit', { id }))}
         />
       </Row>
       <Row wrap gap="small">
@@ -84,7 +80,7 @@ export function PollCard({ poll }: { poll: Shown<'polls'> }): ReactNode {
             voterCount={voterCount}
             multi={multi}
             closed={closed}
-            onPress={() => void choose(result.id)}
+            onPress={() => choose(result.id)}
           />
         ))}
       </View>

@@ -21,7 +21,7 @@ export function PollsScreen(): ReactNode {
     () => [...records].sort((a, b) => descending(a.createdRevision, b.createdRevision)),
     [records],
   );
-  const add = (): void => router.push(href('polls/edit'));
+  const add = (): void => router.navigate(href('polls/edit'));
   return (
     <ToolScreen tool="polls" add={{ label: t('add'), onPress: add }}>
       <List

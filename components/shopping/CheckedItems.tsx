@@ -49,7 +49,7 @@ export function CheckedItems({ items, expanded, onToggle }: Props): ReactNode {
     const names = items.slice(0, MOST_ITEMS_IN_NOTE).map(describeItem).reverse();
     if (items.length > names.length)
       names.push(t('moreItems', { total: items.length - names.length }));
-    router.push(
+    router.navigate(
       href('expenses/edit', {
         title: t('common:categories.groceries'),
         category: 'groceries',

@@ -60,7 +60,7 @@ export function ItemRow({
       </Checkbox>
       <Touchable
         label={t('edit', { name, quantity })}
-        onPress={() => router.push(href('shopping/edit', { id }))}
+        onPress={() => router.navigate(href('shopping/edit', { id }))}
         style={styles.edit}
       >
         <Text

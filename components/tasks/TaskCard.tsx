@@ -54,7 +54,7 @@ export function TaskCard({ task }: { task: Shown<'tasks'> }): ReactNode {
           title={title}
           muted={task.done}
           pending={task.pending}
-          onPress={() => router.push(href('tasks/edit', { id }))}
+          onPress={() => router.navigate(href('tasks/edit', { id }))}
         >
           {(assigneeId ?? due) && (
             <Row wrap gap="small" style={styles.details}>

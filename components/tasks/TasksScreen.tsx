@@ -18,7 +18,7 @@ export function TasksScreen(): ReactNode {
 
   function add(): void {
     setView('open');
-    router.push(href('tasks/edit'));
+    router.navigate(href('tasks/edit'));
   }
 
   return (

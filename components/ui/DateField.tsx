@@ -1,20 +1,63 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { lightFormat } from 'date-fns/lightFormat';
-import { type ReactNode, useState } from 'react';
+import { type ComponentProps, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
-import { lazyHook } from '@/hooks/useLazy';
 import { dateOf, dayOf, formatDate, formatDay, today } from '@/lib/format/dates';
 
+import { DaySheet } from './DaySheet';
 import type { FieldProps } from './Field';
-import type { PickerProps } from './PaperPickers';
+import { IosPickerSheet } from './IosPickerSheet';
 import { PickerField } from './PickerField';
+import { TimeSheet } from './TimeSheet';
 
-const usePickers = lazyHook(() => import('./PaperPickers'));
+interface Picking {
+  mode: 'date' | 'time';
+  value: Date;
+  /** Only the part that `mode` names counts. */
+  onPick(value: Date): void;
+}
 
-/** A date or time picker. Its code is fetched when a form shows it, ahead of any loss of signal. */
-export function Picker({ visible, ...props }: PickerProps & { visible: boolean }): ReactNode {
-  const { part } = usePickers();
-  return visible && part && <part.PaperPickers {...props} />;
+export interface PickerSheetProps extends Picking {
+  title: string;
+  onClose(): void;
+}
+
+const BROWSER_SHEETS = { date: DaySheet, time: TimeSheet };
+
+/** Opens the system's picker on a phone, and a sheet of the app's own in a browser. */
+function FieldWithPicker({
+  mode,
+  value,
+  onPick,
+  ...field
+}: Picking & Omit<ComponentProps<typeof PickerField>, 'onPress'>): ReactNode {
+  const [isSheetOpen, setSheetOpen] = useState(false);
+  const PickerSheet = Platform.OS === 'ios' ? IosPickerSheet : BROWSER_SHEETS[mode];
+
+  function open(): void {
+    if (Platform.OS !== 'android') return setSheetOpen(true);
+    DateTimePickerAndroid.open({ mode, value, onValueChange: (_event, date) => onPick(date) });
+  }
+
+  return (
+    <>
+      <PickerField {...field} onPress={open} />
+      {isSheetOpen && (
+        <PickerSheet
+          mode={mode}
+          title={field.label}
+          value={value}
+          onPick={(date) => {
+            setSheetOpen(false);
+            onPick(date);
+          }}
+          onClose={() => setSheetOpen(false)}
+        />
+      )}
+    </>
+  );
 }
 
 interface DateFieldProps extends FieldProps {
@@ -27,25 +70,16 @@ interface DateFieldProps extends FieldProps {
 
 export function DateField({ value, onChange, onClear, ...field }: DateFieldProps): ReactNode {
   const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
   return (
-    <>
-      <PickerField
-        {...field}
-        icon="calendar-outline"
-        text={value ? formatDay(value) : t('dates.none')}
-        onPress={() => setOpen(true)}
-        onClear={value ? onClear : undefined}
-      />
-      <Picker
-        mode="day"
-        visible={open}
-        label={field.label}
-        value={dateOf(value ?? today())}
-        onPick={(date) => onChange(dayOf(date))}
-        onClose={() => setOpen(false)}
-      />
-    </>
+    <FieldWithPicker
+      {...field}
+      mode="date"
+      icon="calendar-outline"
+      text={value ? formatDay(value) : t('dates.none')}
+      value={dateOf(value ?? today())}
+      onPick={(date) => onChange(dayOf(date))}
+      onClear={value ? onClear : undefined}
+    />
   );
 }
 
@@ -55,24 +89,16 @@ export function TimeField({
   onChange,
   ...field
 }: FieldProps & { value: string; onChange(time: string): void }): ReactNode {
-  const [open, setOpen] = useState(false);
-  const time = dateOf(`2000-01-01T${value}`);
+  // A day on which no clocks change, under the zone's present rules.
+  const time = dateOf(`${new Date().getFullYear()}-01-02T${value}`);
   return (
-    <>
-      <PickerField
-        {...field}
-        icon="time-outline"
-        text={formatDate(time, 'time')}
-        onPress={() => setOpen(true)}
-      />
-      <Picker
-        mode="time"
-        visible={open}
-        label={field.label}
-        value={time}
-        onPick={(date) => onChange(lightFormat(date, 'HH:mm'))}
-        onClose={() => setOpen(false)}
-      />
-    </>
+    <FieldWithPicker
+      {...field}
+      mode="time"
+      icon="time-outline"
+      text={formatDate(time, 'time')}
+      value={time}
+      onPick={(date) => onChange(lightFormat(date, 'HH:mm'))}
+    />
   );
 }

@@ -5,7 +5,6 @@ import {
   type ReactNode,
   type Ref,
   useCallback,
-  useEffect,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -13,11 +12,9 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWatched } from '@/hooks/useWatched';
-import { Watched } from '@/lib/watched';
+import { lazyHook } from '@/hooks/useLazy';
 import { placementsAfterMove } from '@/shared/positions';
 
-import type * as DragLibrary from './DraggableRows';
 import { IconButton } from './IconButton';
 import { List, type ListProps } from './List';
 import { MoveSheet } from './MoveSheet';
@@ -43,19 +40,7 @@ interface Props<Entry> extends Pick<
 // Draggable rows are all mounted at once, so the rest of a long list is recycled and moves by tap.
 const MOST_DRAGGABLE_ROWS = 60;
 
-const loadedLibrary = new Watched<typeof DragLibrary | null>(null);
-
-/** Null until the drag library has loaded. The list works without it, so a failure can wait. */
-function useDragLibrary(): typeof DragLibrary | null {
-  useEffect(() => {
-    if (loadedLibrary.get()) return;
-    import('./DraggableRows').then(
-      (library) => loadedLibrary.set(library),
-      () => undefined,
-    );
-  }, []);
-  return useWatched(loadedLibrary);
-}
+const useDragLibrary = lazyHook(() => import('./DraggableRows'));
 
 /** A `List` whose rows people put in order. */
 export function DragList<Entry extends { id: string }>({
@@ -69,7 +54,7 @@ export function DragList<Entry extends { id: string }>({
   empty,
   ...listProps
 }: Props<Entry>): ReactNode {
-  const { t } = useTranslation('shopping');
+  const { t } = useTranslation('controls');
   const list = useRef<FlashListRef<Entry>>(null);
   useImperativeHandle(ref, () => ({
     scrollToTop: () => list.current?.scrollToOffset({ offset: 0, animated: true }),
@@ -77,7 +62,8 @@ export function DragList<Entry extends { id: string }>({
   const [chosenId, choose] = useState<string | null>(null);
   const chosen = items.find(({ id }) => id === chosenId);
 
-  const library = useDragLibrary();
+  // Until the library has come, rows move by tap.
+  const library = useDragLibrary().part;
   const GestureRoot = library?.GestureHandlerRootView ?? Fragment;
   const draggableCount = library ? Math.min(items.length, MOST_DRAGGABLE_ROWS) : 0;
   const draggable = useMemo(() => items.slice(0, draggableCount), [items, draggableCount]);

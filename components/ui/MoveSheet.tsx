@@ -16,7 +16,7 @@ interface Props {
 
 /** Moves one row of a list without dragging. */
 export function MoveSheet({ title, index, count, onMove, onClose }: Props): ReactNode {
-  const { t } = useTranslation('shopping');
+  const { t } = useTranslation('controls');
   const moves = [
     { name: 'top', icon: 'arrow-up', to: 0 },
     { name: 'up', icon: 'chevron-up', to: index - 1 },

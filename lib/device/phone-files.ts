@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileStore } from './file-store';
+import { passingFolder } from './passing-files';
 
 /** Not in the cache folder, which the system empties when it likes. */
 function folder(): Directory {
@@ -26,12 +27,12 @@ export function phoneFiles(serverUrl: string): FileStore {
       try {
         const whole = await File.downloadFileAsync(
           `${serverUrl}/api${path}`,
-          new File(Paths.cache, partName),
+          new File(passingFolder('downloading'), partName),
           { signal, headers: { Authorization: `Bearer ${token}` } },
         );
         await whole.move(new File(folder(), key), { overwrite: true });
       } finally {
-        removeIfThere(new File(Paths.cache, partName));
+        removeIfThere(new File(passingFolder('downloading'), partName));
       }
     },
     async open(key) {

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { Refusal } from '@/shared/errors';
 
+import { takeOverCopy } from './passing-files';
 import { type PickedFile, pickPhoto } from './pick-file';
 
 const SHORT_SIDE_PIXELS = 320;
@@ -19,7 +20,8 @@ export async function pickAvatar(): Promise<Omit<PickedFile, 'sizeBytes'> | null
   const small = await ImageManipulator.manipulate(original)
     .resize({ [original.width < original.height ? 'width' : 'height']: SHORT_SIDE_PIXELS })
     .renderAsync();
-  const { uri } = await small.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+  const saved = await small.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+  const uri = await takeOverCopy(saved.uri);
   const blob = Platform.OS === 'web' ? await (await fetch(uri)).blob() : undefined;
   return { uri, blob, name: 'avatar.jpg', mime: 'image/jpeg' };
 }

@@ -10,6 +10,7 @@ import {
 } from 'expo-image-picker';
 
 import type { FileContent } from './file-store';
+import { takeOverCopy } from './passing-files';
 
 export interface PickedFile extends FileContent {
   name: string;
@@ -24,7 +25,9 @@ interface PickerAsset {
   file?: Blob;
 }
 
-function picked({ uri, mimeType, file }: PickerAsset, name: string): PickedFile {
+async function picked(asset: PickerAsset, name: string): Promise<PickedFile> {
+  const { mimeType, file } = asset;
+  const uri = await takeOverCopy(asset.uri);
   // On Android a picker's own figure describes the original, and not the file at `uri`.
   const sizeBytes = (file ?? new PhoneFile(uri)).size;
   return { uri, name, sizeBytes, mime: mimeType || 'application/octet-stream', blob: file };
@@ -42,7 +45,7 @@ const PHOTO_OPTIONS: ImagePickerOptions = {
   preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
 };
 
-function pickedPhoto({ assets }: ImagePickerResult): PickedFile | null {
+async function pickedPhoto({ assets }: ImagePickerResult): Promise<PickedFile | null> {
   const [asset] = assets ?? [];
   return asset ? picked(asset, asset.fileName ?? 'photo.jpg') : null;
 }

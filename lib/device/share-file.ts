@@ -1,9 +1,11 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { safeFileName } from '@/shared/files';
+
+import { passingFolder } from './passing-files';
 
 export interface SharedFile {
   uri: string;
@@ -14,10 +16,8 @@ export interface SharedFile {
 
 /** Other apps show a file's own name, so they get a copy. Only the latest copy is kept. */
 async function namedCopy({ uri, name }: SharedFile): Promise<File> {
-  const folder = new Directory(Paths.cache, 'shared');
-  if (folder.exists) folder.delete();
-  folder.create();
-  const copy = new File(folder, safeFileName(name));
+  passingFolder('shared').delete();
+  const copy = new File(passingFolder('shared'), safeFileName(name));
   await new File(uri).copy(copy);
   return copy;
 }

@@ -2,6 +2,7 @@ import { QueryObserver } from '@tanstack/react-query';
 
 import { coalesced } from '../async';
 import type { FileStore } from '../device/file-store';
+import { clearPassingFiles } from '../device/passing-files';
 import type { Account } from '../session';
 import { fileKey, readFileKey } from './document-files';
 
@@ -31,6 +32,7 @@ async function removeUnlessQueued(
 /** For signing out. Uploads wait with their writes for this account's next sign-in. */
 export async function forgetFiles(files: FileStore, account: Holder): Promise<void> {
   await removeUnlessQueued(files, account, await ownKeys(files, account));
+  clearPassingFiles();
 }
 
 /** Removes each file once its group, its document or its upload is gone. Returns how to stop. */

@@ -2,9 +2,7 @@ import { expect, test } from 'vitest';
 
 import { uploadDocument } from '@/dev/documents';
 import type { Seat } from '@/dev/person';
-import type { Member } from '@/shared/members';
 import { ownRecordId } from '@/shared/records/own-record-id';
-import { withProgress } from '@/shared/request-progress';
 
 import { formGroup } from '../support/groups';
 import { serverForFile } from '../support/server-for-file';
@@ -25,13 +23,7 @@ async function askForPassports() {
   }
 
   async function progress() {
-    const { items } = await ana.api.get<{ items: Member[] }>(`${ana.path}/members`);
-    const requests = await ana.list('document-requests');
-    const [{ fulfilled, awaitedIds, status }] = withProgress(
-      requests,
-      await ana.list('answers'),
-      items,
-    );
+    const [{ fulfilled, awaitedIds, status }] = await ana.list('document-requests');
     return { fulfilled, awaitedIds, status };
   }
   return { ana, ben, cleo, requestId, answer, progress };

@@ -110,3 +110,27 @@ test('a place must lie on the globe', async () => {
       status: 400,
     });
 });
+
+test('each kind takes a body with every optional field left out', async () => {
+  const [ana] = await formGroup(server.url, ['Ana']);
+  const start = '2027-03-05T09:00:00.000Z';
+  const place = await ana.put('places', { name: 'Hut', lat: 46.5, lng: 11.35 });
+  expect(place).toMatchObject({ address: null, category: 'other', note: null });
+  for (const [kind, sent, added] of [
+    ['shopping', { name: 'Milk' }, { quantity: 1, unit: null, checked: false, checkedBy: null }],
+    ['events', { title: 'Call', start, end: start }, { allDay: false, placeId: null, notes: null }],
+    ['tasks', { title: 'Bins' }, { assigneeId: null, due: null, done: false, doneAt: null }],
+    ['notes', { title: 'Wi-Fi' }, { body: '', updatedBy: ana.id }],
+    [
+      'polls',
+      { question: 'Tea?', options: [{ label: 'Yes' }, { label: 'No' }] },
+      { multi: false, closesAt: null, status: 'open' },
+    ],
+    ['document-requests', { title: 'Visa', askedIds: [ana.id] }, { fulfilled: {}, status: 'open' }],
+    ['stops', { placeId: place.id, order: 0 }, { eventId: null }],
+  ]) {
+    const stored = await ana.put(kind, sent);
+    expect(stored).toMatchObject({ ...sent, ...added, groupId: ana.group.id });
+    expect(await ana.list(kind)).toEqual([stored]);
+  }
+});

@@ -24,6 +24,17 @@ test('a poll has 2 to 10 different options', async () => {
   expect((await askPoll(ana, { options: optionsNamed(...'ABCDEFGHIJ') })).options).toHaveLength(10);
 });
 
+test('options sent without ids keep theirs until they are reworded', async () => {
+  const [ana] = await formGroup(server.url, ['Ana']);
+  const unnamed = (...labels) => ({ options: labels.map((label) => ({ label })) });
+  const poll = await askPoll(ana, unnamed('Tea', 'Coffee'));
+  await vote(ana, poll, [0]);
+  const { options } = await ana.patch('polls', poll.id, unnamed('Cocoa', 'Tea'));
+  expect(options[1]).toEqual(poll.options[0]);
+  expect(poll.options.map(({ id }) => id)).not.toContain(options[0].id);
+  await expectRefusal(askPoll(ana, unnamed('Tea', '\ud800')), 'invalid');
+});
+
 test('people who vote at once are all counted, and each of them once', async () => {
   const seats = await formGroup(server.url, ['Ana', 'Ben', 'Cy']);
   const [ana] = seats;

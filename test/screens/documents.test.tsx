@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { router } from 'expo-router';
@@ -31,6 +31,9 @@ function pickerResult(name: string, mimeType: string) {
   return { canceled: false, assets: [{ uri: file.uri, name, mimeType }] };
 }
 
+const namesIn = (folder) =>
+  folder.list().flatMap((entry) => (entry instanceof Directory ? namesIn(entry) : entry.name));
+
 const press = async (name: string | RegExp, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name }));
 
@@ -52,7 +55,7 @@ async function saveFile(name: string, mimeType = 'application/pdf') {
 }
 
 test('a denied camera falls back to the file picker, and the PDF opens the platform’s way', async () => {
-  const { ana, setOnline } = await openDocuments('documents/edit');
+  const { ana, server, setOnline } = await openDocuments('documents/edit');
   jest.mocked(requestCameraPermissionsAsync).mockResolvedValueOnce({ granted: false });
   jest.mocked(getDocumentAsync).mockResolvedValueOnce(pickerResult('Lease.pdf', 'application/pdf'));
   await press('Take photo');
@@ -80,6 +83,12 @@ test('a denied camera falls back to the file picker, and the PDF opens the platf
       }),
     );
   }
+
+  // The picker's copy and the shared one go when the session ends.
+  expect(namesIn(Paths.cache)).toEqual(['Lease.pdf', 'Lease.pdf']);
+  server.usersByToken.delete(ana.person.token);
+  await setOnline(true);
+  await waitFor(() => expect(namesIn(Paths.cache)).toEqual([]));
 });
 
 test('an upload waits for its event, shows progress, and holds up no other write', async () => {
@@ -176,7 +185,7 @@ test('a document that the group already has is attached to an event', async () =
 });
 
 test('a file deleted before it was sent never leaves the phone', async () => {
-  const { ana, setOnline, filesOnDevice } = await openDocuments();
+  const { ana, services, setOnline, filesOnDevice } = await openDocuments();
   await press('Add document');
   await setOnline(false);
   await saveFile('Payslip.pdf');
@@ -188,7 +197,30 @@ test('a file deleted before it was sent never leaves the phone', async () => {
 
   await setOnline(true);
   await waitFor(async () => expect(await filesOnDevice()).toEqual([]));
+  await waitFor(async () => expect(await services.storage.keys('outbox/')).toEqual([]));
   expect(await ana.api.get(`${ana.path}/documents`)).toMatchObject({ items: [] });
+});
+
+test('a document deleted after its upload’s reply was lost stays deleted', async () => {
+  const { ana, server, setOnline } = await openDocuments();
+  await press('Add document');
+  const deliver = server.transport;
+  const lossy = jest.spyOn(server, 'transport').mockImplementation(async (call) => {
+    if (call.method === 'POST') await deliver(call);
+    throw new Error('No signal');
+  });
+  await saveFile('Payslip.pdf');
+  await screen.findByText('Pending');
+  await press(/Payslip/);
+  await press('Delete');
+  fireEvent.press(await screen.findByText('Delete'));
+  await screen.findByText('No documents yet');
+
+  lossy.mockRestore();
+  await setOnline(true);
+  await waitFor(async () =>
+    expect((await ana.api.get(`${ana.path}/documents`)).items).toMatchObject([{ deleted: true }]),
+  );
 });
 
 test.each([

@@ -1,3 +1,4 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
@@ -34,6 +35,15 @@ async function open(path: string, prepare = async (_ana) => undefined) {
 async function press(name, role = 'button') {
   const control = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(control));
+}
+
+async function pickWithSystemPicker(fieldName, date) {
+  const openDialog = jest.mocked(DateTimePickerAndroid.open);
+  await press(fieldName);
+  if (Platform.OS === 'android')
+    return act(async () => openDialog.mock.lastCall[0].onValueChange({}, date));
+  fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, date);
+  await press('Done');
 }
 
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -78,9 +88,12 @@ test('a task is assigned, ticked, and the tick undone', async () => {
   await press('Add a task');
   await type('Title', 'Bins');
   await press('Ben', 'radio');
+  await pickWithSystemPicker(/No date$/, new Date(2099, 2, 5, 23, 30));
   await press('Save');
   await press('Bins', 'checkbox');
-  await expectStored(ben, 'tasks', [{ title: 'Bins', assigneeId: ben.id, done: true }]);
+  await expectStored(ben, 'tasks', [
+    { title: 'Bins', assigneeId: ben.id, due: '2099-03-05', done: true },
+  ]);
   await press('Undo');
   await expectStored(ben, 'tasks', [{ done: false }]);
 });
@@ -91,6 +104,8 @@ test('an event is added on the day picked in the month, and opens', async () => 
   fireEvent.press(screen.getByText('15'));
   await press('Add event');
   await type('Title', 'Moving day');
+  await pickWithSystemPicker(/^Start time/, new Date(2099, 2, 5, 10, 59));
+  await screen.findByRole('button', { name: /^End time: 11:59/ });
   fireEvent(screen.getByLabelText('All day'), 'valueChange', true);
   await press('Save');
   const fifteenth = expect.stringMatching(/-15T00:00:00.000Z$/);

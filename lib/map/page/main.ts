@@ -58,6 +58,7 @@ function show(next: Scene): void {
   scene = next;
   for (const [name, color] of Object.entries(next.colors))
     document.body.style.setProperty(`--${name}`, color);
+  document.body.classList.toggle('route', next.route.length > 0);
   frame();
   basemap ??= new Basemap(embedded('shapes'), next.colors).addTo(map);
   basemap.recolor(next.colors);

@@ -118,6 +118,7 @@ export class Markers {
     const view = this.map.getBounds().pad(margin);
     const middle = view.getCenter().lng;
     for (const item of items) {
+      if (item.lat < view.getSouth() || item.lat > view.getNorth()) continue;
       const at = latLng(item.lat, nearLongitude(item.lng, middle));
       if (view.contains(at)) yield [item, at];
     }

@@ -33,6 +33,11 @@
   padding: 10px;
 }
 
+/* On a route the app draws numbered pins, and only the names come from here. */
+.route .pin {
+  visibility: hidden;
+}
+
 .pin svg {
   width: 16px;
   height: 16px;
@@ -58,6 +63,7 @@
     0 0 2px var(--land),
     0 0 3px var(--land);
   white-space: nowrap;
+  visibility: visible;
 }
 
 .town {

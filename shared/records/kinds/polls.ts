@@ -1,3 +1,4 @@
+import { NIL, v5 } from 'uuid';
 import { z } from 'zod';
 
 import { Refusal } from '../../errors';
@@ -9,8 +10,13 @@ export const POLL_STATUSES = ['open', 'closed'] as const;
 export const FEWEST_OPTIONS = 2;
 export const MOST_OPTIONS = 10;
 
+// An id that is left out follows from the label, so the same poll sent again keeps its votes.
+const optionSchema = z
+  .object({ id: id.optional(), label: title })
+  .transform((option) => ({ id: option.id ?? v5(option.label, NIL), label: option.label }));
+
 const options = z
-  .array(z.object({ id, label: title }))
+  .array(optionSchema)
   .min(FEWEST_OPTIONS)
   .max(MOST_OPTIONS, { abort: true })
   .refine((list) => allDistinct(list.map((option) => option.id)), 'optionTwice')

@@ -1,6 +1,5 @@
 import type { Day } from 'date-fns';
 import { addDays } from 'date-fns/addDays';
-import { addMonths } from 'date-fns/addMonths';
 import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { startOfMonth } from 'date-fns/startOfMonth';
@@ -9,21 +8,22 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 import { RADIUS, SPACE, TOUCH_SIZE } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
-import { eventsOn, type Scheduled } from '@/lib/calendar/schedule';
-import { dateOf, dayOf, formatDate, formatMonth } from '@/lib/format/dates';
+import { dayOf, formatDate } from '@/lib/format/dates';
 
 interface Props {
-  schedule: Scheduled[];
+  /** Any date in the month to show. */
+  month: Date;
   today: string;
-  /** The month shown is this day's. */
-  selected: string;
+  selected: string | null | undefined;
+  /** How many dots a day has, and what a screen reader then says in place of the day's name. */
+  marksOn?(day: string, dayName: string): { count: number; label: string };
+  onTurn(months: number): void;
   onSelect(day: string): void;
 }
 
@@ -39,15 +39,15 @@ function weeksAround(date: Date): Date[][] {
   ).map((first) => Array.from({ length: 7 }, (_, index) => addDays(first, index)));
 }
 
-function DayCell({ date, schedule, today, selected, onSelect }: Props & { date: Date }): ReactNode {
-  const { t } = useTranslation('calendar');
+function DayCell({ date, today, selected, marksOn, onSelect }: Props & { date: Date }): ReactNode {
   const { colors } = useTheme();
   const day = dayOf(date);
-  const count = eventsOn(schedule, day).length;
+  const dayName = formatDate(date, 'dayWithYear');
+  const { count = 0, label = dayName } = marksOn?.(day, dayName) ?? {};
   const [isSelected, isToday] = [day === selected, day === today];
   return (
     <Touchable
-      label={t('dayWithEvents', { day: formatDate(date, 'dayWithYear'), count })}
+      label={label}
       role="radio"
       aria-checked={isSelected}
       onPress={() => onSelect(day)}
@@ -81,19 +81,18 @@ function DayCell({ date, schedule, today, selected, onSelect }: Props & { date: 
 }
 
 export function MonthGrid(props: Props): ReactNode {
-  const { t } = useTranslation('calendar');
-  const shown = dateOf(props.selected);
-  const month = formatMonth(props.selected);
+  const { t } = useTranslation('controls', { keyPrefix: 'date' });
+  const { month: shown, onTurn } = props;
+  const month = formatDate(shown, 'month');
   const weeks = weeksAround(shown);
-  const turn = (months: number): void => props.onSelect(dayOf(addMonths(shown, months)));
   return (
-    <Card style={styles.card}>
+    <Column gap="tight">
       <Row gap="tight">
-        <IconButton icon="chevron-back" label={t('previousMonth')} onPress={() => turn(-1)} />
+        <IconButton icon="chevron-back" label={t('previousMonth')} onPress={() => onTurn(-1)} />
         <Text role="heading" aria-live="polite" variant="strong" centered style={styles.fill}>
           {month}
         </Text>
-        <IconButton icon="chevron-forward" label={t('nextMonth')} onPress={() => turn(1)} />
+        <IconButton icon="chevron-forward" label={t('nextMonth')} onPress={() => onTurn(1)} />
       </Row>
       <View aria-hidden style={styles.week}>
         {weeks[0]?.map((date) => (
@@ -122,12 +121,11 @@ export function MonthGrid(props: Props): ReactNode {
           </View>
         ))}
       </View>
-    </Card>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACE.small, gap: SPACE.tight },
   fill: { flex: 1 },
   week: { flexDirection: 'row' },
   cell: { flex: 1, height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },

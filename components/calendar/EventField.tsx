@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type { FieldProps } from '@/components/ui/Field';
 import { PickerField } from '@/components/ui/PickerField';
 import { useGroup } from '@/context/GroupContext';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecord, useRecords } from '@/hooks/useRecords';
 import { describeWhen } from '@/lib/calendar/event-words';
 import { scheduleOf } from '@/lib/calendar/schedule';
 import { today } from '@/lib/format/dates';
 import type { CalendarEvent } from '@/shared/records/kinds/events';
 
-import { PickSheet } from './PickSheet';
-import { useLinked } from './useDocuments';
+import { PickSheet, searchByTitle } from '@/components/ui/PickSheet';
 
 interface Props extends FieldProps {
   /** What stands for no event. */
@@ -32,10 +31,10 @@ function likeliestFirst(events: readonly CalendarEvent[]): CalendarEvent[] {
 
 /** Shows nothing where there is no event to choose. */
 export function EventField({ value, onChange, noneText, ...field }: Props): ReactNode {
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation('calendar');
   const { group } = useGroup();
   const { records } = useRecords('events');
-  const event = useLinked('events', value);
+  const event = useRecord('events', value).record;
   const [isPicking, setPicking] = useState(false);
   if (!group.tools.includes('calendar') || records.length === 0) return null;
 
@@ -51,8 +50,8 @@ export function EventField({ value, onChange, noneText, ...field }: Props): Reac
       {isPicking && (
         <PickSheet
           title={field.label}
-          searchLabel={t('event.search')}
-          entries={likeliestFirst(records)}
+          searchLabel={t('search')}
+          search={searchByTitle(likeliestFirst(records))}
           describe={describeWhen}
           iconOf={() => 'calendar-outline'}
           chosenId={value}
