@@ -83,6 +83,18 @@ module.exports = ({ projectRoot }) => {
         { image: file('assets/mark.png'), imageWidth: 160, backgroundColor: CORAL },
       ],
       'expo-apple-authentication',
+      [
+        '@react-native-community/datetimepicker',
+        {
+          android: {
+            datePicker: { colorAccent: { light: CORAL } },
+            timePicker: {
+              headerBackground: { light: CORAL },
+              numbersSelectorColor: { light: CORAL },
+            },
+          },
+        },
+      ],
       'expo-localization',
       'expo-web-browser',
       file('scripts/with-larger-storage.js'),

@@ -16,7 +16,7 @@ import { ToastHost } from '@/components/ui/ToastHost';
 import { PALETTES } from '@/constants/colors';
 import { SessionProvider } from '@/context/SessionContext';
 
-import { PAPER_SETTINGS, PAPER_THEMES } from './paper-theme';
+import { PAPER_THEMES } from './paper-theme';
 
 const NAVIGATION_THEMES = {
   light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: PALETTES.light.page } },
@@ -40,7 +40,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <KeyboardProvider>
-      <PaperProvider theme={PAPER_THEMES[scheme]} settings={PAPER_SETTINGS}>
+      <PaperProvider theme={PAPER_THEMES[scheme]}>
         <ThemeProvider value={NAVIGATION_THEMES[scheme]}>
           <StatusBar style="auto" />
           <SessionProvider>{ready && children}</SessionProvider>

@@ -15,7 +15,7 @@ function frame(message: object): string {
   return JSON.stringify(message) + SEPARATOR;
 }
 
-export const PING_FRAME = frame({ type: MESSAGE.ping });
+const PING_FRAME = frame({ type: MESSAGE.ping });
 
 export function eventFrame(target: string, payload: object): string {
   return frame({ type: MESSAGE.invocation, target, arguments: [payload] });

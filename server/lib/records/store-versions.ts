@@ -13,7 +13,7 @@ export interface Version<Stored extends Envelope = Envelope> {
   after: Stored;
 }
 
-export function changeOf({ before, after }: Version): Change {
+function changeOf({ before, after }: Version): Change {
   if (!before) return 'created';
   return after.deleted ? 'deleted' : 'updated';
 }
