@@ -82,6 +82,6 @@ export function AddItemRow({ nameInput, onAdd }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  form: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.small },
+  form: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.small },
   quantity: { width: 80 },
 });

@@ -2,7 +2,7 @@ import TileIndex from 'geojson-vt';
 import { type Coords, CRS, GridLayer, latLngBounds, point } from 'leaflet';
 
 import type { MapColors } from '../messages';
-import { type Outline, outlinesOf, type Shapes } from './outlines';
+import { type Outline, unpackOutline } from '../outlines';
 
 const TILE_SIZE = 256;
 const TILE_UNITS = 4096;
@@ -14,14 +14,11 @@ const INDEX_OPTIONS = { maxZoom: MAX_ZOOM, indexMaxZoom: 0, extent: TILE_UNITS, 
 
 /** Tiles cut from the bundled shapes as they come into view. */
 export class Basemap extends GridLayer {
-  private readonly outlines: (Outline & { index?: TileIndex })[];
-
   constructor(
-    shapes: Shapes,
+    private readonly outlines: (Outline & { index?: TileIndex })[],
     private colors: MapColors,
   ) {
     super({ updateWhenIdle: false });
-    this.outlines = outlinesOf(shapes);
   }
 
   recolor(colors: MapColors): void {
@@ -57,9 +54,9 @@ export class Basemap extends GridLayer {
     const area = latLngBounds(
       corners.map((corner) => CRS.EPSG3857.pointToLatLng(corner.multiplyBy(TILE_SIZE), z)),
     );
-    for (const outline of this.outlines.filter(({ bounds }) => bounds.intersects(area))) {
+    for (const outline of this.outlines.filter(({ bounds }) => area.intersects(bounds))) {
       // Indexing the whole world up front would be most of the time that the map takes to open.
-      outline.index ??= new TileIndex(outline.geometry, INDEX_OPTIONS);
+      outline.index ??= new TileIndex(unpackOutline(outline), INDEX_OPTIONS);
       pen.fillStyle = pen.strokeStyle = this.colors[outline.color];
       for (const shape of outline.index.getTile(z, x, y)?.features ?? []) {
         if (shape.type === 1) continue;
