@@ -1,18 +1,22 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { type Palette, PALETTES } from '@/constants/colors';
 import { FONTS } from '@/constants/typography';
 
-/** Sets every colour role, so none of Paper's own purple shows. */
-function paperTheme(base: MD3Theme, colors: Palette): MD3Theme {
+/**
+ * Sets every colour role, so none of Paper's own purple shows. Importing its MD3 themes by name
+ * would defeat its Babel plugin and bundle every component.
+ */
+function paperTheme(colors: Palette): MD3Theme {
   const { primary, primaryTint, secondary, secondaryTint, error, card, inset, text, onFill } =
     colors;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: colors === PALETTES.dark,
     roundness: 3,
     fonts: configureFonts({ config: { fontFamily: FONTS.regular, fontWeight: 'normal' } }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary,
       onPrimary: onFill,
       primaryContainer: primaryTint,
@@ -56,6 +60,6 @@ function paperTheme(base: MD3Theme, colors: Palette): MD3Theme {
 }
 
 export const PAPER_THEMES = {
-  light: paperTheme(MD3LightTheme, PALETTES.light),
-  dark: paperTheme(MD3DarkTheme, PALETTES.dark),
+  light: paperTheme(PALETTES.light),
+  dark: paperTheme(PALETTES.dark),
 };

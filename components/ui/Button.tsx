@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 
 import type { Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
@@ -52,7 +53,7 @@ export function Button({
       style={[styles.button, compact && styles.compact, { backgroundColor }, style]}
     >
       {busy ? (
-        <ActivityIndicator color={colors[color]} aria-hidden />
+        <ActivityIndicator size={18} color={colors[color]} aria-hidden />
       ) : (
         icon && <Icon name={icon} size={compact ? 18 : 20} color={color} />
       )}

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 
 import { useAccountIfSignedIn } from '@/context/SessionContext';
 import type { Load } from '@/hooks/useLoad';
-import { useTheme } from '@/hooks/useTheme';
 
 import { EmptyState } from './EmptyState';
 import { Column } from './Stack';
@@ -19,7 +19,6 @@ interface Props {
 /** Stands in for content that cannot be shown. With a ready load, that means it does not exist. */
 export function LoadState({ load: { status, progress }, onRetry }: Props): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const account = useAccountIfSignedIn();
 
   if (status === 'ready')
@@ -29,7 +28,7 @@ export function LoadState({ load: { status, progress }, onRetry }: Props): React
   if (status === 'loading') {
     return (
       <Column style={styles.loading}>
-        <ActivityIndicator size="large" color={colors.primary} aria-label={t('load.loading')} />
+        <ActivityIndicator size="large" aria-label={t('load.loading')} />
         {progress !== undefined && (
           <Text color="muted" figures>
             {t('load.progress', { percent: Math.floor(progress * 100) })}

@@ -12,7 +12,7 @@ import { Notice } from './Notice';
 function NotSavedNotice({ count }: { count: number }): ReactNode {
   const { t } = useTranslation();
   if (usePathname() === NOT_SAVED_HREF) return null;
-  const action = { label: t('banner.review'), onPress: () => router.push(NOT_SAVED_HREF) };
+  const action = { label: t('banner.review'), onPress: () => router.navigate(NOT_SAVED_HREF) };
   return (
     <Notice
       tone="error"

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { StyleSheet, type TextProps } from 'react-native';
+import { Text as PaperText } from 'react-native-paper';
 
 import type { ColorName } from '@/constants/colors';
 import { TYPE } from '@/constants/typography';
@@ -11,6 +12,7 @@ interface Props extends TextProps {
   /** Digits of equal width, for amounts. */
   figures?: boolean;
   centered?: boolean;
+  children: ReactNode;
 }
 
 export function Text({
@@ -23,7 +25,7 @@ export function Text({
 }: Props): ReactNode {
   const { colors } = useTheme();
   return (
-    <NativeText
+    <PaperText
       {...props}
       style={[
         styles[variant],
