@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DateField } from '@/components/ui/DateField';
@@ -38,7 +38,11 @@ function DraftSplit({ editor }: { editor: DraftForm }): ReactNode {
 }
 
 /** What every expense needs, whether it happens once or repeats. */
-export function DraftFields({ editor, dateLabel, children }: Props): ReactNode {
+export const DraftFields = memo(function DraftFields({
+  editor,
+  dateLabel,
+  children,
+}: Props): ReactNode {
   const { form, draft, errors, change } = editor;
   // The category follows the title only until someone has chosen one.
   const [followsTitle, setFollowsTitle] = useState(
@@ -81,7 +85,7 @@ export function DraftFields({ editor, dateLabel, children }: Props): ReactNode {
       <DraftSplit editor={editor} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pair: { alignItems: 'flex-start' },

@@ -1,4 +1,11 @@
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import {
+  type ReactNode,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+} from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -29,19 +36,25 @@ export function TitleField({ editor: { form }, onRecognise, onPick }: Props): Re
   // A long ledger is gone through after the editor has appeared.
   const records = useDeferredValue(useRecords('expenses').records, []);
   const known = useMemo(() => knownTitles(records), [records]);
-  const [suggestions, setSuggestions] = useState<KnownTitle[]>([]);
   const [startsEmpty] = useState(value === '');
+  const [wasTyped, setTyped] = useState(false);
+  const { same, suggestions } = matchTitles(known, wasTyped ? value : '');
+
+  // The earlier titles may arrive after the last key.
+  const recognise = useEffectEvent(onRecognise);
+  const category = same?.category;
+  useEffect(() => {
+    if (wasTyped) recognise(category);
+  }, [wasTyped, category]);
 
   function type(title: string): void {
-    const matches = matchTitles(known, title);
     onChange(title);
-    onRecognise(matches.same?.category);
-    setSuggestions(matches.suggestions);
+    setTyped(true);
   }
 
   function pick(suggestion: KnownTitle): void {
     onPick(suggestion);
-    setSuggestions([]);
+    setTyped(false);
     form.setFocus('amount');
   }
 

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { type FieldErrors, useFormState, useWatch } from 'react-hook-form';
 
 import { useGroup } from '@/context/GroupContext';
@@ -28,6 +28,13 @@ function choicesOf(draft: ExpenseDraft): DraftChoices {
   return choices;
 }
 
+const NO_ERRORS = {};
+
+/** The form changes its errors in place, and makes a new object for none at every Save. */
+function copyOf(errors: DraftForm['errors']): DraftForm['errors'] {
+  return Object.keys(errors).length > 0 ? { ...errors } : NO_ERRORS;
+}
+
 export function useDraftForm(
   initial: ExpenseDraft,
   stored: Pick<DraftSetting, 'keptIds' | 'schedule'>,
@@ -40,7 +47,8 @@ export function useDraftForm(
   );
   const { control, setValue, subscribe, trigger } = form;
   const draft = useWatch({ control, compute: choicesOf });
-  const { errors, isDirty, isSubmitted } = useFormState({ control });
+  const { errors: found, isDirty, isSubmitted } = useFormState({ control });
+  const errors = copyOf(found);
 
   // Mending one field can mend another, as the amount does the split.
   useEffect(() => {
@@ -48,17 +56,20 @@ export function useDraftForm(
     return subscribe({ formState: { values: true }, callback: () => void trigger() });
   }, [isSubmitted, subscribe, trigger]);
 
-  return {
-    form,
-    draft,
-    isForeign: draft.currency !== group.currency,
-    errors,
-    isDirty,
-    change(edit) {
-      for (const [name, value] of Object.entries(edit))
-        setValue(name as keyof ExpenseDraft, value, { shouldDirty: true });
-    },
-  };
+  return useMemo(
+    () => ({
+      form,
+      draft,
+      isForeign: draft.currency !== group.currency,
+      errors,
+      isDirty,
+      change(edit) {
+        for (const [name, value] of Object.entries(edit))
+          setValue(name as keyof ExpenseDraft, value, { shouldDirty: true });
+      },
+    }),
+    [form, draft, group.currency, errors, isDirty, setValue],
+  );
 }
 
 /** The draft's numbers. Whatever calls this renders on each key in the amount. */
