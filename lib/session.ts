@@ -91,7 +91,7 @@ export class Session {
       token,
       onSignedOut: () => void this.forget(),
     });
-    await replica.outbox.load();
+    await Promise.all([replica.outbox.load(), replica.cache.load()]);
     this.pause();
     this.account.set({ token, user, replica });
     replica.start();

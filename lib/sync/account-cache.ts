@@ -65,6 +65,12 @@ export class AccountCache {
     return copy;
   }
 
+  /** Reads the groups and their members, so that the first screen draws with no spinner before it. */
+  async load(): Promise<void> {
+    const groups = (await this.groups.get()) ?? [];
+    await Promise.all(groups.map((group) => this.copyOf(group).members.get()));
+  }
+
   async findCopy(groupId: string): Promise<GroupCopy | undefined> {
     const group = (await this.groups.get())?.find(({ id }) => id === groupId);
     return group && this.copyOf(group);

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { signInAsync } from 'expo-apple-authentication';
 import { exchangeCodeAsync } from 'expo-auth-session';
+import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import { openAuthSessionAsync } from 'expo-web-browser';
@@ -54,7 +55,7 @@ jest.mock('expo-image-manipulator', () => {
   const image = {
     width: 4000,
     height: 3000,
-    saveAsync: async () => ({ uri: 'file:///small.jpg' }),
+    saveAsync: async () => ({ uri: mockSmallCopy().uri }),
   };
   const context = { resize: () => context, renderAsync: async () => image };
   return { SaveFormat: {}, ImageManipulator: { manipulate: () => context } };
@@ -70,6 +71,12 @@ async function press(name) {
 async function type(label, text) {
   const field = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(field, text));
+}
+
+function mockSmallCopy() {
+  const file = new File(Paths.cache, 'small.jpg');
+  file.write('A photo');
+  return file;
 }
 
 /** A server on which every way of signing in opens one fixed user. `sent` has each call's body. */
@@ -198,7 +205,7 @@ test('a photo is sent as a small copy, and fetched with the token', async () => 
   await expectShown('Remove photo');
 
   expect(append).toHaveBeenCalledWith('file', {
-    uri: 'file:///small.jpg',
+    uri: expect.stringMatching(/passing\/picked\/small\.jpg$/),
     name: 'avatar.jpg',
     type: 'image/jpeg',
   });
