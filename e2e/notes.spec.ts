@@ -28,3 +28,16 @@ test('closing an editor asks before typed text is dropped', async ({ formGroup, 
   await button(page, 'Discard').click();
   await expect(text(page, 'No notes yet')).toBeVisible();
 });
+
+test('saving a note that was only read keeps what someone else wrote meanwhile', async ({
+  formGroup,
+  openApp,
+}) => {
+  const [ana, ben] = await formGroup(['Ana', 'Ben']);
+  const { id } = await ana.put('notes', { title: 'Wi-Fi', body: 'Old password' });
+  const page = await openApp(ana.person, `${ana.path}/notes/edit?id=${id}`);
+  await expect(field(page, 'Note')).toHaveValue('Old password');
+  await ben.patch('notes', id, { body: 'New password' });
+  await button(page, 'Save').click();
+  await expect(text(page, 'New password')).toBeVisible();
+});

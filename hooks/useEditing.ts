@@ -60,14 +60,15 @@ export function useEditing<K extends Kind>(kind: K): { editing: Editing<K> | nul
   const { id, record, reopened } = opened;
 
   async function store(fields: InputOf<K>, file?: QueuedFile): Promise<boolean> {
-    if (!record || !rulesOf(kind).mergesFields) return writer.put(id, fields, file);
-    // Sending only what was edited leaves other people's changes to other fields alone.
+    if (!record) return writer.put(id, fields, file);
+    // What was not edited here is not sent, or it would undo other people's changes.
     const edited = Object.entries(fields).filter(
       ([name, value]) => value !== Reflect.get(record, name),
     );
-    return (
-      edited.length === 0 || writer.patch(id, Object.fromEntries(edited) as Partial<InputOf<K>>)
-    );
+    if (edited.length === 0) return true;
+    return rulesOf(kind).mergesFields
+      ? writer.patch(id, Object.fromEntries(edited) as Partial<InputOf<K>>)
+      : writer.put(id, fields, file);
   }
 
   async function save(fields: InputOf<K>, file?: QueuedFile): Promise<boolean> {

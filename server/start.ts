@@ -33,7 +33,7 @@ export async function startServer(
   const services: Services = { ...providers, pool, bus, db: drizzleOn(pool) };
 
   // Long enough for the largest upload over a weak signal.
-  const server = createServer({ requestTimeout: 15 * MINUTE_MS },createApp(services, options));
+  const server = createServer({ requestTimeout: 15 * MINUTE_MS }, createApp(services, options));
   const stopHub = attachHub(server, services);
   await once(server.listen(settings.PORT, settings.HOST), 'listening');
   const stopJobs = startJobs(services);

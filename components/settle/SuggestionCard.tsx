@@ -13,6 +13,7 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/layout';
 import { useGroup } from '@/context/GroupContext';
+import { LIMITS } from '@/shared/limits';
 import { writeAmount } from '@/shared/money/amount-text';
 import { effectOn, type Transfer } from '@/shared/money/balances';
 
@@ -29,7 +30,8 @@ export const SuggestionCard = memo(function SuggestionCard(transfer: Transfer): 
       href('expenses/edit-repayment', {
         fromId,
         toId,
-        amount: writeAmount(amountMinor, group.currency),
+        // A debt above the largest amount is paid in parts.
+        amount: writeAmount(Math.min(amountMinor, LIMITS.amountMinor), group.currency),
       }),
     );
 
