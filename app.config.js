@@ -1,12 +1,12 @@
 const { existsSync } = require('node:fs');
 const path = require('node:path');
 
-const {
-  PUBLIC_URL,
-  APP_ID = 'app.tallyfolk',
-  GOOGLE_SERVICES_JSON = path.join(__dirname, 'google-services.json'),
-  GOOGLE_SERVICES_PLIST = path.join(__dirname, 'GoogleService-Info.plist'),
-} = process.env;
+const PUBLIC_URL = process.env.PUBLIC_URL?.replace(/\/+$/, '');
+const APP_ID = process.env.APP_ID ?? 'app.tallyfolk';
+const GOOGLE_SERVICES_JSON =
+  process.env.GOOGLE_SERVICES_JSON ?? path.join(__dirname, 'google-services.json');
+const GOOGLE_SERVICES_PLIST =
+  process.env.GOOGLE_SERVICES_PLIST ?? path.join(__dirname, 'GoogleService-Info.plist');
 
 const CORAL = '#C23B33';
 const LINKED_PATHS = ['/sign-in', '/join'];

@@ -6,7 +6,8 @@ import { seedDemo } from './demo/seed';
 import { DEV_DATABASE_URL, ensureDatabase, NoDatabase } from './server/database';
 import { startDevServer } from './server/start-dev-server';
 
-const { HOST, EXPO_PORT = '8081' } = process.env;
+const HOST = process.env.HOST;
+const EXPO_PORT = process.env.EXPO_PORT ?? '8081';
 const appUrl = `http://${HOST ?? 'localhost'}:${EXPO_PORT}`;
 
 function startExpo(serverUrl: string): void {

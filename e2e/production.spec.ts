@@ -12,6 +12,7 @@ import { test as base, button, expect, field, text } from './support/fixtures';
 const SERVER = 'dist/server.mjs';
 
 const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   async production({}, provide, testInfo) {
     const mails = [];
     const smtp = new SMTPServer({
