@@ -62,7 +62,7 @@ test('the production build signs in by mail, splits an expense, and reopens with
   await button(page, 'Create your first group').click();
   await field(page, 'Group name').fill('Flat');
   await button(page, 'Create group').click();
-  await page.getByRole('tab', { name: 'Expenses' }).click();
+  await expect(button(page, 'Quick add')).toBeVisible();
 
   const { token } = await page.evaluate(() =>
     JSON.parse(localStorage.getItem('tallyfolk.sign-in')),
@@ -70,9 +70,9 @@ test('the production build signs in by mail, splits an expense, and reopens with
   const post = (path, data) =>
     page.request.post(path, { data, headers: { Authorization: `Bearer ${token}` } });
   await post(`/api${page.url().match(/\/groups\/[^/?]+/)[0]}/members`, { displayName: 'Ben' });
-  await expect(button(page, 'Add expense')).toBeVisible();
-  await page.reload();
+  await expect(text(page, 'Home · 2 people')).toBeVisible();
 
+  await page.getByRole('tab', { name: 'Expenses' }).click();
   await button(page, 'Add expense').click();
   await field(page, 'Title').fill('Groceries');
   await field(page, 'Amount').fill('30,50');

@@ -43,7 +43,7 @@ export function DraggableRows<Entry extends { id: string }>({
   const scrollable = useAnimatedRef<ScrollView>();
 
   // A handle lifts its row at first touch, so a tap is a drag that went nowhere.
-  const drag = useRef<'none' | 'lifted' | 'moved'>('none');
+  const drag = useRef<{ id: string; moved: boolean } | null>(null);
 
   const renderRow = useCallback<SortableGridRenderItem<Entry>>(
     ({ item, index }) =>
@@ -54,7 +54,7 @@ export function DraggableRows<Entry extends { id: string }>({
             icon="reorder-two"
             color="muted"
             label={handleLabelOf(item)}
-            onPress={() => drag.current === 'none' && onTap(item.id)}
+            onPress={() => drag.current?.id !== item.id && onTap(item.id)}
           />
         </Sortable.Handle>,
         index,
@@ -79,18 +79,18 @@ export function DraggableRows<Entry extends { id: string }>({
         dragActivationFailOffset={Infinity}
         activationAnimationDuration={150}
         dropAnimationDuration={150}
-        onDragStart={() => {
-          drag.current = 'lifted';
+        onDragStart={({ key }) => {
+          drag.current = { id: key, moved: false };
           tapFeedback();
         }}
-        onOrderChange={() => {
-          drag.current = 'moved';
+        onOrderChange={({ key }) => {
+          drag.current = { id: key, moved: true };
           tapFeedback();
         }}
         onDragEnd={({ key, fromIndex, toIndex }) => fromIndex !== toIndex && onMove(key, toIndex)}
         onActiveItemDropped={({ key }) => {
-          if (drag.current === 'lifted') onTap(key);
-          drag.current = 'none';
+          if (drag.current?.moved === false) onTap(key);
+          drag.current = null;
         }}
       />
     </>
