@@ -17,6 +17,12 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+const TIMEOUTS = {
+  // Long enough for the largest upload over a weak signal.
+  requestTimeout: 15 * MINUTE_MS,
+  // Longer than a proxy's usual minute, so it never reuses a connection just as it closes here.
+  keepAliveTimeout: 65_000,
+};
 const GRACE_MS = 10_000;
 const IDLE_SWEEP_MS = 100;
 
@@ -32,8 +38,7 @@ export async function startServer(
   const bus = await openBus(settings.DATABASE_URL, logger);
   const services: Services = { ...providers, pool, bus, db: drizzleOn(pool) };
 
-  // Long enough for the largest upload over a weak signal.
-  const server = createServer({ requestTimeout: 15 * MINUTE_MS }, createApp(services, options));
+  const server = createServer(TIMEOUTS, createApp(services, options));
   const stopHub = attachHub(server, services);
   await once(server.listen(settings.PORT, settings.HOST), 'listening');
   const stopJobs = startJobs(services);
