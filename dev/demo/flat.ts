@@ -27,7 +27,8 @@ async function payRent(tenant: Seat, roommates: Seat[]): Promise<void> {
   await tenant.put('schedules', {
     ...rent,
     frequency: 'monthly',
-    startDate: firstOfMonth(1),
+    startDate: firstOfMonth(0),
+    postedThrough: firstOfMonth(0),
     timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
   });
 }
