@@ -95,8 +95,9 @@ test('items move by dragging or by tapping the handle', async ({ formGroup, open
   await stock(ana, ['Milk', 'Bread', 'Eggs']);
   const page = await openApp(ana.person, `${ana.path}/shopping`);
 
-  // The drag library loads after the list, and until then a drag does nothing.
+  // The drag library loads after the list. Until then a drag does nothing, or counts as a tap.
   await expect(async () => {
+    if (await button(page, 'Close').isVisible()) await button(page, 'Close').click();
     await button(page, 'Reorder Milk').hover();
     await page.mouse.down();
     await page.mouse.move(340, 500, { steps: 30 });
