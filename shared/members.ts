@@ -21,10 +21,6 @@ export interface Member {
   guestName: string | null;
 }
 
-export interface MemberWithBalance extends Member {
-  balanceMinor: number;
-}
-
 export function isActive(member: Member): boolean {
   return member.status === 'active';
 }

@@ -1,6 +1,6 @@
 import { getTableColumns, sql } from 'drizzle-orm';
 
-import type { MemberWithBalance } from '@/shared/members';
+import type { Member } from '@/shared/members';
 
 import { jsonObject } from './json-sql';
 import { users } from './schema/accounts';
@@ -9,7 +9,7 @@ import type { Connection } from './connection';
 import { statement } from './statement';
 
 const { liveCounts: _liveCounts, ...groupColumns } = getTableColumns(groups);
-const { groupId: _groupId, ...seatColumns } = getTableColumns(memberships);
+const { groupId: _groupId, balanceMinor: _balance, ...seatColumns } = getTableColumns(memberships);
 
 export const groupJson = jsonObject(groupColumns);
 
@@ -27,7 +27,7 @@ const memberJson = jsonObject({
   role: sql`case when ${memberships.userId} = ${groups.ownerId} then 'owner' else 'member' end`,
 });
 
-const selectMembers = statement<{ groupId: string }, { member: MemberWithBalance }>(
+const selectMembers = statement<{ groupId: string }, { member: Member }>(
   'members.list',
   sql`select ${memberJson} as member from ${memberships}
     join ${groups} on ${groups.id} = ${memberships.groupId}
@@ -37,9 +37,6 @@ const selectMembers = statement<{ groupId: string }, { member: MemberWithBalance
 );
 
 /** Every seat in join order, removed ones too. */
-export async function listMembers(
-  connection: Connection,
-  groupId: string,
-): Promise<MemberWithBalance[]> {
+export async function listMembers(connection: Connection, groupId: string): Promise<Member[]> {
   return (await selectMembers(connection, { groupId })).map(({ member }) => member);
 }

@@ -1,4 +1,4 @@
-import { is, type SQL, sql } from 'drizzle-orm';
+import { getTableColumns, is, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { type AnyPgColumn, PgColumn, type PgTable } from 'drizzle-orm/pg-core';
 
@@ -50,4 +50,17 @@ export function columnsFrom(object: SQL, columns: Record<string, AnyPgColumn>): 
 export function insertFrom(table: PgTable, values: ColumnValue[], source: SQL): SQL {
   return sql`insert into ${table} (${commaList(values.map(([column]) => bareName(column)))})
     select ${commaList(values.map(([, value]) => value))} from ${source}`;
+}
+
+/** Inserts a JSON array of rows. A json column's text is copied as it is, never parsed into jsonb. */
+export function insertRows(table: PgTable, rows: Placeholder): SQL {
+  const columns = Object.entries<AnyPgColumn>(getTableColumns(table));
+  const shape = columns.map(
+    ([name, column]) => sql`${sql.identifier(name)} ${sql.raw(column.getSQLType())}`,
+  );
+  return insertFrom(
+    table,
+    columns.map(([name, column]) => [column, sql`${sql.identifier(name)}`]),
+    sql`json_to_recordset(${rows}) as given(${commaList(shape)})`,
+  );
 }

@@ -104,10 +104,11 @@ function statementsFor(kind: Kind): RecordStatements {
       `${kind}.claimWrite`,
       sql`with claim as (
           insert into ${appliedWrites} (group_id, write_id, record_id)
-          values (${groupId}, ${writeId}, ${id}) on conflict do nothing)
+          values (${groupId}, ${writeId}, ${id}) on conflict do nothing returning 1)
         select (${findOne}) as record,
           (select ${appliedWrites.recordId} from ${appliedWrites}
-            where ${appliedWrites.groupId} = ${groupId} and ${appliedWrites.writeId} = ${writeId}) as "appliedTo"`,
+            where not exists (select from claim)
+            and ${appliedWrites.groupId} = ${groupId} and ${appliedWrites.writeId} = ${writeId}) as "appliedTo"`,
     ),
     changedSince: statement(
       `${kind}.changedSince`,

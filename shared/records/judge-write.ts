@@ -1,5 +1,5 @@
 import { Refusal } from '../errors';
-import type { MemberWithBalance } from '../members';
+import type { Member } from '../members';
 import { type Kind, linkTargets, rulesOf } from './kinds';
 import { type AnyRecord, type Author, nextVersion } from './next-version';
 import { capStamp } from './stamps';
@@ -7,18 +7,19 @@ import type { Write } from './write';
 
 /** The group as it stands while a write is judged. */
 export interface GroupState extends Author {
-  members: readonly MemberWithBalance[];
+  members: readonly Member[];
   currency: string;
   now: string;
   find(kind: Kind, id: string): Promise<AnyRecord | undefined>;
+  balanceOf(memberId: string): Promise<number>;
 }
 
-function checkMembers(
+async function checkMembers(
   write: Write,
   record: AnyRecord,
   previous: AnyRecord | undefined,
   group: GroupState,
-): void {
+): Promise<void> {
   const rules = rulesOf(write.kind);
   const alreadyNamed = new Set(previous && rules.memberIds?.(previous));
   for (const memberId of rules.memberIds?.(record) ?? []) {
@@ -26,9 +27,9 @@ function checkMembers(
     const member = group.members.find(({ id }) => id === memberId);
     if (!member) throw new Refusal('unknown_member');
     const writtenBeforeRemoval = member.removedAt === null || write.updatedAt < member.removedAt;
-    if (!writtenBeforeRemoval && !rules.admitsRemoved?.(record, member)) {
-      throw new Refusal('removed_member', { memberId });
-    }
+    if (writtenBeforeRemoval) continue;
+    const balance = { memberId, balanceMinor: await group.balanceOf(memberId) };
+    if (!rules.admitsRemoved?.(record, balance)) throw new Refusal('removed_member', { memberId });
   }
 }
 
@@ -64,7 +65,7 @@ export async function judgeWrite(
   if (record === previous) return previous;
 
   Object.assign(record, serverFields);
-  checkMembers(capped, record, previous, group);
+  await checkMembers(capped, record, previous, group);
   const linked = await resolveLinks(write.kind, record, group);
   rulesOf(write.kind).check?.(record, { ...group, previous, linked });
   return record;

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
-import type { Member, MemberWithBalance } from '../members';
+import type { Member } from '../members';
+import type { Balance } from '../money/balances';
 import type { Kind } from './kinds/names';
 
 /** What every record has, whatever its kind. `createdBy` and `updatedBy` are member ids. */
@@ -43,7 +44,7 @@ export interface CheckContext<Previous> {
   /** The server's time. */
   now: string;
   currency: string;
-  members: readonly MemberWithBalance[];
+  members: readonly Member[];
   /** The records that this one points at, by field name. */
   linked: Record<string, Envelope | undefined>;
 }
@@ -65,5 +66,5 @@ export interface KindRules<Schema extends z.ZodObject = z.ZodObject, Derived = o
   /** Throws a `Refusal` if the server must not store this version. Also sees deletes. */
   check?(record: Stored<Schema, Derived>, context: CheckContext<Stored<Schema, Derived>>): void;
   /** Whether this version may newly name someone who has left. */
-  admitsRemoved?(record: Stored<Schema, Derived>, member: MemberWithBalance): boolean;
+  admitsRemoved?(record: Stored<Schema, Derived>, theirBalance: Balance): boolean;
 }

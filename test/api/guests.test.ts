@@ -97,7 +97,8 @@ test('the owner’s undo puts the guest back and shuts the account out', async (
   expect(await outcomeOf(undoClaim(ana, ben))).toBe('400 not_a_guest');
 
   await undoClaim(ana, sam);
-  expect(await undoClaim(ana, sam)).toEqual({ ...sam, balanceMinor: -300 });
+  expect(await undoClaim(ana, sam)).toEqual(sam);
+  expect((await ana.standing()).balances).toContainEqual({ memberId: sam.id, balanceMinor: -300 });
   expect(await groupsOf(samira)).toEqual([]);
   expect(await outcomeOf(samira.api.post('/join', { code }))).toBe('400 invite_unknown');
   expect(await seatHistory(ana)).toMatchObject([

@@ -26,9 +26,9 @@ test('only the owner excludes someone from requests, and nothing else can be set
       ...exclude,
       role: 'member',
       status: 'active',
-      balanceMinor: 0,
     },
   );
+  expect(await ana.balances()).toEqual([0, 0]);
 });
 
 test('removal ends access and the invite, keeps the balance, and a return keeps the seat', async () => {
@@ -47,8 +47,8 @@ test('removal ends access and the invite, keeps the balance, and a return keeps 
   expect((await membersOf(ana))[1]).toMatchObject({
     displayName: 'Ben',
     status: 'removed',
-    balanceMinor: -300,
   });
+  expect(await ana.balances()).toEqual([600, -300, -300]);
 
   const nextCode = await codeOf(ana);
   await ana.removeMember(ben);

@@ -69,24 +69,19 @@ export class MemoryGroup {
     );
   }
 
-  members() {
-    const balances = countBalances(
-      this.seats,
+  balanceOf(id: string) {
+    const [balance] = countBalances(
+      [{ id }],
       this.since('expenses', 0),
       this.since('repayments', 0),
     );
-    return this.seats.map((seat, index) => ({
-      ...seat,
-      balanceMinor: balances[index].balanceMinor,
-    }));
+    return balance.balanceMinor;
   }
 
   /** The group as this user sees it, if they are in it. */
   seenBy(user: User) {
-    const seat = this.members().find(
-      ({ userId, status }) => userId === user.id && status === 'active',
-    );
-    return seat && { ...this.group, memberId: seat.id, balanceMinor: seat.balanceMinor };
+    const seat = this.seats.find(({ userId, status }) => userId === user.id && status === 'active');
+    return seat && { ...this.group, memberId: seat.id, balanceMinor: this.balanceOf(seat.id) };
   }
 
   since(kind: Kind, revision: number) {
@@ -101,10 +96,11 @@ export class MemoryGroup {
     const state = {
       groupId: this.group.id,
       actorId: this.seenBy(user).memberId,
-      members: this.members(),
+      members: this.seats,
       currency: this.group.currency,
       now: new Date().toISOString(),
       find: async (kind: Kind, id: string) => this.records[kind].get(id),
+      balanceOf: async (id: string) => this.balanceOf(id),
     };
     const after = await judgeWrite(write, before, state, serverFields);
     this.appliedWriteIds.add(write.writeId);

@@ -128,7 +128,7 @@ export class MemoryServer {
       return seat(held, user);
     });
     this.route('GET', `${GROUP}/members`, ({ held }) => ({
-      items: held.members(),
+      items: held.seats.map((seat) => ({ ...seat })),
       revision: held.group.heads.members,
       epoch: held.group.epoch,
     }));

@@ -1,13 +1,13 @@
 import { type Person, Seat } from '@/dev/person';
 import type { MyGroup } from '@/shared/groups';
 import type { Invite } from '@/shared/invites';
-import type { MemberWithBalance } from '@/shared/members';
+import type { Member } from '@/shared/members';
 
 export const groupsOf = async ({ api }: Person | Seat) =>
   (await api.get<{ items: MyGroup[] }>('/groups')).items;
 
 export const membersOf = async ({ api, path }: Seat) =>
-  (await api.get<{ items: MemberWithBalance[] }>(`${path}/members`)).items;
+  (await api.get<{ items: Member[] }>(`${path}/members`)).items;
 
 export const codeOf = async ({ api, path }: Seat) => (await api.get<Invite>(`${path}/invite`)).code;
 

@@ -2,14 +2,16 @@ import { sql } from 'drizzle-orm';
 import type { Pool, PoolClient } from 'pg';
 
 import { type Database, drizzleOn } from '@/server/db/connection';
-import { groupJson, listMembers } from '@/server/db/group-sql';
+import { groupJson } from '@/server/db/group-sql';
 import { groups } from '@/server/db/schema/groups';
 import { statement } from '@/server/db/statement';
 import type { Services } from '@/server/services';
 import { Refusal } from '@/shared/errors';
 import { type Change, eventName, type EventPayload } from '@/shared/events';
 import type { Group, Topic } from '@/shared/groups';
-import { isActive, type MemberWithBalance } from '@/shared/members';
+import { isActive, type Member } from '@/shared/members';
+
+import { rosterOf } from './roster';
 
 type LiveCounts = typeof groups.$inferSelect.liveCounts;
 
@@ -42,7 +44,7 @@ export class GroupChange {
     readonly group: Group,
     readonly liveCounts: LiveCounts,
     /** Every seat in join order. */
-    readonly members: MemberWithBalance[],
+    readonly members: Member[],
     readonly now: string,
   ) {
     this.audience = new Set(members.filter(isActive).flatMap(({ userId }) => userId ?? []));
@@ -103,17 +105,14 @@ export async function changeGroup<Result, Read = undefined>(
 ): Promise<Result> {
   const { pool, bus, logger, now } = services;
   const [committed, result] = await onConnection(pool, async (connection) => {
-    const opened = Promise.all([
-      connection.query('begin'),
-      lockGroup(connection, { groupId }),
-      listMembers(connection, groupId),
-    ]);
+    const opened = Promise.all([connection.query('begin'), lockGroup(connection, { groupId })]);
     const read = readFirst?.(connection);
     read?.catch(() => undefined);
-    const [, [locked], members] = await opened;
+    const [, [locked]] = await opened;
     if (!locked) throw new Refusal('not_found');
 
     const { group, liveCounts } = locked;
+    const members = await rosterOf(connection, group);
     const change = new GroupChange(connection, group, liveCounts, members, now().toISOString());
     const outcome = await work(change, await read);
     if (change.events.size > 0)

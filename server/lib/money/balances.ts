@@ -35,3 +35,12 @@ export async function readBalances(
   const { balances, latestRun } = standing;
   return { balances, suggestions: suggestTransfers(balances, latestRun ?? []) };
 }
+
+export async function readBalanceOf(
+  connection: Connection,
+  groupId: string,
+  memberId: string,
+): Promise<number> {
+  const { balances } = await readBalances(connection, groupId);
+  return balances.find((balance) => balance.memberId === memberId)?.balanceMinor ?? 0;
+}

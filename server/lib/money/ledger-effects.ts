@@ -1,6 +1,6 @@
-import { getTableColumns, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
-import { columnsFrom, insertFrom } from '@/server/db/json-sql';
+import { insertRows } from '@/server/db/json-sql';
 import { memberships } from '@/server/db/schema/groups';
 import { activity } from '@/server/db/schema/money';
 import { statement } from '@/server/db/statement';
@@ -15,13 +15,20 @@ import type { Version } from '../records/store-versions';
 type MoneyKind = 'expenses' | 'repayments';
 type MoneyVersion = Version<RecordOf<MoneyKind>>;
 
-const moveBalancesAndLog = statement<{ groupId: string; moves: string; entries: string }>(
+const place = sql`array_position(${sql.placeholder('memberIds')}::uuid[], ${memberships.id})`;
+
+const moveBalancesAndLog = statement<{
+  groupId: string;
+  memberIds: string[];
+  moves: number[];
+  entries: string;
+}>(
   'ledger.moveAndLog',
   sql`with moved as (
-      update ${memberships} set balance_minor = balance_minor + (moves ->> ${memberships.id}::text)::bigint
-      from (select ${sql.placeholder('moves')}::jsonb as moves) as input
-      where ${memberships.groupId} = ${sql.placeholder('groupId')} and moves ? ${memberships.id}::text)
-    ${insertFrom(activity, columnsFrom(sql`entry`, getTableColumns(activity)), sql`jsonb_array_elements(${sql.placeholder('entries')}::jsonb) as entry`)}`,
+      update ${memberships}
+      set balance_minor = balance_minor + (${sql.placeholder('moves')}::bigint[])[${place}]
+      where ${memberships.groupId} = ${sql.placeholder('groupId')} and ${place} > 0)
+    ${insertRows(activity, sql.placeholder('entries'))}`,
 );
 
 function actionOf({ before, after }: MoneyVersion): MoneyAction {
@@ -56,7 +63,8 @@ export function ledgerEffects(topic: MoneyKind): KindEffects {
       change.withCommit(
         moveBalancesAndLog(change.connection, {
           groupId,
-          moves: JSON.stringify(Object.fromEntries(moves)),
+          memberIds: [...moves.keys()],
+          moves: [...moves.values()],
           entries: JSON.stringify(entries),
         }),
       );

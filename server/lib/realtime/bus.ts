@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { Client } from 'pg';
 import type { Logger } from 'pino';
@@ -36,6 +37,8 @@ export async function openBus(connectionString: string, logger: Logger): Promise
 
   /** Whatever gathers while one NOTIFY is under way goes out together in the next. */
   async function flush(): Promise<void> {
+    // The writer's reply goes first.
+    await nextTurn();
     while (waiting.length > 0) {
       const values = [CHANNEL, waiting];
       waiting = [];

@@ -7,6 +7,7 @@ import type { Write } from '@/shared/records/write';
 
 import { type Access, seatOf } from '../groups/access';
 import { changeGroup, type GroupChange } from '../groups/group-change';
+import { readBalanceOf } from '../money/balances';
 import { followDelete } from './follow-delete';
 import { findRecord } from './read-records';
 import { storeVersions } from './store-versions';
@@ -22,6 +23,7 @@ export function groupStateOf(
     members,
     now,
     find: (kind, id) => findRecord(connection, group.id, kind, id),
+    balanceOf: (memberId) => readBalanceOf(connection, group.id, memberId),
   };
 }
 

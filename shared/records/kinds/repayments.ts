@@ -25,6 +25,5 @@ export const repayments: KindRules<typeof repaymentSchema> = {
   schema: repaymentSchema,
   memberIds: ({ fromId, toId }) => [fromId, toId],
   check: checkCurrency,
-  admitsRemoved: (repayment, { id: memberId, balanceMinor }) =>
-    movesTowardZero(repayment, { memberId, balanceMinor }),
+  admitsRemoved: movesTowardZero,
 };
