@@ -23,6 +23,7 @@ export const IMPORT_ERRORS = {
   ],
   import_rate_missing: [400, 'A currency needs a rate in options.rates. See details.currency.'],
   import_too_many_people: [400, 'The file names more people than a group can hold.'],
+  import_row_too_wide: [400, 'More people share the cost than one expense can name.'],
   import_too_many_rows: [400, 'The file has more expenses or repayments than a group can hold.'],
   import_not_empty: [
     409,

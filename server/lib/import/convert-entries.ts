@@ -39,6 +39,13 @@ function foreignAmount(
   return { currency, amountMinor, rate: fitsRate ? rate : null, exactShares: false };
 }
 
+/** How many people the longer of an expense's two lists, payers and shares, would hold. */
+function longestList(effects: readonly number[], payersShareToo: boolean): number {
+  const above = effects.filter((effect) => effect > 0).length;
+  const below = effects.filter((effect) => effect < 0).length;
+  return payersShareToo ? above + below : Math.max(above, below);
+}
+
 /** `rates` must hold every other currency in the entries. */
 export function convertEntries(
   entries: readonly Entry[],
@@ -65,6 +72,10 @@ export function convertEntries(
     // Rounding can leave people owing a unit more than the nearest cost.
     const amountMinor = entry.isRepayment ? moved : Math.max(nearest, moved);
     if (amountMinor > LIMITS.amountMinor) throw new RowRefusal('import_cost_too_large', entry.row);
+    if (longestList(effects, amountMinor > moved) > LIMITS.peoplePerGroup)
+      throw new RowRefusal('import_row_too_wide', entry.row, {
+        limit: String(LIMITS.peoplePerGroup),
+      });
     return {
       ...entry,
       isRefund: signedCost < 0n,

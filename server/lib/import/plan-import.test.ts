@@ -249,6 +249,15 @@ describe('a file that cannot be trusted is refused with the cause and the row', 
       'too_many_people',
       { limit: 50 },
     ],
+    [
+      'one row shared by 51 people, most of whom have left',
+      pair(`2026-01-01,A,Rent,51,EUR,50${',-1'.repeat(50)}`).replace(
+        'Ben',
+        `Ben${crowd.replace(/\d+/g, '$& (left)')}`,
+      ),
+      'row_too_wide',
+      { row: 2 },
+    ],
     ['20,001 expenses', longLedger(22_223), 'too_many_rows', { limit: 20_000 }],
     ['endless blank lines', HOUSE + '\n'.repeat(1_000_000), 'too_many_rows', {}],
   ])('%s', (_name, file, code, details) => {
