@@ -18,5 +18,3 @@ export interface SignIn {
 }
 
 export const profileSchema = z.object({ displayName: personName });
-
-export type Profile = z.output<typeof profileSchema>;
