@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PendingBadge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
+import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -15,6 +16,9 @@ import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useTheme } from '@/hooks/useTheme';
 import { formatQuantity } from '@/lib/shopping/item-draft';
 import type { Shown } from '@/lib/sync/overlay';
+
+// A longer quantity would squeeze the name, so it goes under it.
+const LONGEST_IN_CHIP = 10;
 
 export function ItemRow({
   item,
@@ -29,6 +33,7 @@ export function ItemRow({
   const writer = useRecordWriter('shopping');
   const { id, name, checked, checkedBy, pending } = item;
   const quantity = formatQuantity(item);
+  const fitsChip = quantity.length <= LONGEST_IN_CHIP;
   const checker =
     checked &&
     (checkedBy === myId ? t('checkedByYou') : t('checkedBy', { name: nameOf(checkedBy) }));
@@ -38,6 +43,7 @@ export function ItemRow({
       <Checkbox
         label={[name, checker, pending && t('common:pending')].filter(Boolean).join(', ')}
         checked={checked}
+        movesRow
         onChange={(next) => void writer.patch(id, { checked: next })}
         style={styles.checkbox}
       >
@@ -45,11 +51,15 @@ export function ItemRow({
           <Text
             variant="strong"
             color={checked ? 'muted' : 'text'}
-            numberOfLines={3}
             style={checked && styles.struck}
           >
             {name}
           </Text>
+          {!fitsChip && (
+            <Text variant="meta" color="muted" figures>
+              {quantity}
+            </Text>
+          )}
           {checker && (
             <Text variant="caption" color="secondary" numberOfLines={2}>
               {checker}
@@ -63,14 +73,15 @@ export function ItemRow({
         onPress={() => router.navigate(href('shopping/edit', { id }))}
         style={styles.edit}
       >
-        <Text
-          variant="label"
-          figures
-          centered
-          style={[styles.quantity, { backgroundColor: colors.inset }]}
-        >
-          {quantity}
-        </Text>
+        <View style={[styles.chip, { backgroundColor: colors.inset }]}>
+          {fitsChip ? (
+            <Text variant="label" figures centered>
+              {quantity}
+            </Text>
+          ) : (
+            <Icon name="create-outline" size={20} />
+          )}
+        </View>
       </Touchable>
       {handle}
     </Card>
@@ -88,11 +99,11 @@ const styles = StyleSheet.create({
   withHandle: { paddingEnd: SPACE.tight },
   checkbox: { flex: 1, paddingVertical: SPACE.tight },
   edit: { minWidth: TOUCH_SIZE, maxWidth: '35%', minHeight: TOUCH_SIZE, justifyContent: 'center' },
-  quantity: {
+  chip: {
     paddingHorizontal: SPACE.small,
     paddingVertical: 6,
     borderRadius: RADIUS.control,
-    overflow: 'hidden',
+    alignItems: 'center',
   },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { MemberAvatar } from '@/components/group/MemberAvatar';
-import { Badge } from '@/components/ui/Badge';
+import { Badge, PendingBadge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
-import { Item } from '@/components/ui/Item';
-import { Column, Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { SPACE } from '@/constants/layout';
 import { useGroup } from '@/context/GroupContext';
 import { useClock } from '@/hooks/useClock';
@@ -31,6 +31,7 @@ function DueBadge({ due, done }: { due: string; done: boolean }): ReactNode {
   );
 }
 
+/** A task has no screen of its own, so its title is never cut short. */
 export function TaskCard({ task }: { task: Shown<'tasks'> }): ReactNode {
   const { t } = useTranslation(['tasks', 'common']);
   const { href, nameOrYou } = useGroup();
@@ -48,35 +49,37 @@ export function TaskCard({ task }: { task: Shown<'tasks'> }): ReactNode {
 
   return (
     <Card style={styles.card}>
-      <Checkbox label={title} checked={task.done} onChange={setDone} />
-      <Column fill>
-        <Item
-          title={title}
-          muted={task.done}
-          pending={task.pending}
-          onPress={() => router.navigate(href('tasks/edit', { id }))}
-        >
-          {(assigneeId ?? due) && (
-            <Row wrap gap="small" style={styles.details}>
-              {assigneeId && (
-                <Row gap="tight" style={styles.shrink}>
-                  <MemberAvatar memberId={assigneeId} size={20} />
-                  <Text variant="meta" color="muted" numberOfLines={1} style={styles.shrink}>
-                    {nameOrYou(assigneeId)}
-                  </Text>
-                </Row>
-              )}
-              {due && <DueBadge due={due} done={task.done} />}
-            </Row>
-          )}
-        </Item>
-      </Column>
+      <Checkbox label={title} checked={task.done} movesRow onChange={setDone} />
+      <Touchable
+        label={null}
+        onPress={() => router.navigate(href('tasks/edit', { id }))}
+        style={styles.body}
+      >
+        <Text variant="strong" color={task.done ? 'muted' : 'text'}>
+          {title}
+        </Text>
+        {(assigneeId ?? due) && (
+          <Row wrap gap="small" style={styles.details}>
+            {assigneeId && (
+              <Row gap="tight" style={styles.shrink}>
+                <MemberAvatar memberId={assigneeId} size={20} />
+                <Text variant="meta" color="muted" numberOfLines={1} style={styles.shrink}>
+                  {nameOrYou(assigneeId)}
+                </Text>
+              </Row>
+            )}
+            {due && <DueBadge due={due} done={task.done} />}
+          </Row>
+        )}
+        {task.pending && <PendingBadge />}
+      </Touchable>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 0, paddingVertical: SPACE.between },
+  body: { flex: 1, justifyContent: 'center', gap: SPACE.hair },
   details: { paddingVertical: SPACE.hair },
   shrink: { flexShrink: 1 },
 });

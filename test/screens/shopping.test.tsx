@@ -43,6 +43,27 @@ test('items are added, moved, checked, cleared and brought back', async () => {
   expect(await screen.findByText('Checked (1)')).toBeOnTheScreen();
 });
 
+test.each([
+  ['shopping', 'name'],
+  ['tasks', 'title'],
+])('a double tap in %s spares the row that slides under the finger', async (kind, field) => {
+  const server = new MemoryServer();
+  const [ana] = await server.formGroup(['Ana']);
+  for (const name of ['Milk', 'Flour', 'Eggs', 'Tea']) await ana.put(kind, { [field]: name });
+  renderApp(server, ana.person, `${ana.path}/${kind}`);
+  async function tap(name, timestamp, pageY) {
+    const box = await screen.findByRole('checkbox', { name });
+    fireEvent(box, 'pressIn', { nativeEvent: { timestamp, pageX: 40, pageY } });
+    fireEvent.press(box);
+  }
+
+  await tap('Milk', 1000, 200);
+  await tap('Flour', 1200, 203);
+  await tap('Eggs', 1400, 270);
+  await tap('Tea', 2000, 270);
+  await waitFor(() => expect(screen.getByRole('checkbox')).toHaveAccessibleName('Flour'));
+});
+
 test('the phone’s own storage carries the list and a refused edit across restarts', async () => {
   const server = new MemoryServer();
   const [ana, ben] = await server.formGroup(['Ana', 'Ben']);
