@@ -93,22 +93,38 @@ test('acceptance check 6: an item added in airplane mode is pending, then syncs'
 test('items move by dragging or by tapping the handle', async ({ formGroup, openApp }) => {
   const [ana] = await formGroup(['Ana']);
   await stock(ana, ['Milk', 'Bread', 'Eggs']);
-  const page = await openApp(ana.person, `${ana.path}/shopping`);
+  const page = await openApp(ana.person, ana.path);
+  const dragLibrary = new Promise((hold) => page.route(/DraggableRows/, hold));
+  await page.getByRole('tab', { name: 'Shopping' }).click();
 
-  // The drag library loads after the list. Until then a drag does nothing, or counts as a tap.
-  await expect(async () => {
-    if (await button(page, 'Close').isVisible()) await button(page, 'Close').click();
+  async function dragMilkDown() {
     await button(page, 'Reorder Milk').hover();
     await page.mouse.down();
-    await page.mouse.move(340, 500, { steps: 30 });
+    await page.mouse.move(340, 600, { steps: 30 });
     await page.mouse.up();
-    await expect
-      .poll(() => namesInOrder(ana), { timeout: 2000 })
-      .toEqual(['Bread', 'Eggs', 'Milk']);
-  }).toPass({ timeout: 20_000 });
+  }
 
-  await button(page, 'Reorder Eggs').click();
+  await test.step('by tap, before the drag library has come', async () => {
+    await button(page, 'Reorder Eggs').click();
+    await expect(page.getByRole('dialog')).toContainText('Number 3 of 3');
+    await expectAccessible(page);
+    await button(page, 'Move up').click();
+    await expect.poll(() => namesInOrder(ana)).toEqual(['Milk', 'Eggs', 'Bread']);
+  });
+
+  // Until the library has measured the rows, a drag does nothing.
+  await (await dragLibrary).continue();
+  await expect(async () => {
+    await dragMilkDown();
+    await expect
+      .poll(() => namesInOrder(ana), { timeout: 1000 })
+      .toEqual(['Eggs', 'Bread', 'Milk']);
+  }).toPass({ timeout: 30_000 });
+
+  // A drag with nowhere to go is no tap, or Milk's sheet would cover the next handle.
+  await dragMilkDown();
   await expectAccessible(page);
+  await button(page, 'Reorder Bread').click();
   await button(page, 'Move to top').click();
-  await expect.poll(() => namesInOrder(ana)).toEqual(['Eggs', 'Bread', 'Milk']);
+  await expect.poll(() => namesInOrder(ana)).toEqual(['Bread', 'Eggs', 'Milk']);
 });

@@ -15,10 +15,11 @@ import { useTranslation } from 'react-i18next';
 import { lazyHook } from '@/hooks/useLazy';
 import { placementsAfterMove } from '@/shared/positions';
 
-import { IconButton } from './IconButton';
 import { List, type ListProps } from './List';
+import { MoveHandle } from './MoveHandle';
 import { MoveSheet } from './MoveSheet';
 import { Column } from './Stack';
+import { Text } from './Text';
 
 export interface DragListRef {
   scrollToTop(): void;
@@ -102,17 +103,21 @@ export function DragList<Entry extends { id: string }>({
                   onTap={choose}
                 />
               )}
+              {library && recycled.length > 0 && (
+                <Text variant="meta" color="muted" centered>
+                  {t('reorder.byTap')}
+                </Text>
+              )}
             </Column>
           ) : null
         }
         renderItem={(item, index) =>
           renderItem(
             item,
-            <IconButton
+            <MoveHandle
               icon={library ? 'swap-vertical' : 'reorder-two'}
-              color="muted"
               label={handleLabelOf(item)}
-              onPress={() => choose(item.id)}
+              onTap={() => choose(item.id)}
             />,
             draggableCount + index,
           )
@@ -120,7 +125,7 @@ export function DragList<Entry extends { id: string }>({
       />
       {chosen && (
         <MoveSheet
-          title={labelOf(chosen)}
+          rowName={labelOf(chosen)}
           index={items.indexOf(chosen)}
           count={items.length}
           onMove={(to) => move(chosen.id, to)}

@@ -7,7 +7,7 @@ import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 import { SPACE } from '@/constants/layout';
 import { tapFeedback } from '@/lib/device/haptics';
 
-import { IconButton } from './IconButton';
+import { LONGEST_TAP_SLIDE, MoveHandle } from './MoveHandle';
 
 // It goes around the whole list, or on Android the scroll view would take the drag for itself.
 export { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -43,18 +43,17 @@ export function DraggableRows<Entry extends { id: string }>({
   const scrollable = useAnimatedRef<ScrollView>();
 
   // A handle lifts its row at first touch, so a tap is a drag that went nowhere.
-  const drag = useRef<{ id: string; moved: boolean } | null>(null);
+  const drag = useRef<{ id: string; moved: boolean; startY?: number } | null>(null);
 
   const renderRow = useCallback<SortableGridRenderItem<Entry>>(
     ({ item, index }) =>
       renderItem(
         item,
         <Sortable.Handle>
-          <IconButton
+          <MoveHandle
             icon="reorder-two"
-            color="muted"
             label={handleLabelOf(item)}
-            onPress={() => drag.current?.id !== item.id && onTap(item.id)}
+            onTap={() => drag.current?.id !== item.id && onTap(item.id)}
           />
         </Sortable.Handle>,
         index,
@@ -82,6 +81,11 @@ export function DraggableRows<Entry extends { id: string }>({
         onDragStart={({ key }) => {
           drag.current = { id: key, moved: false };
           tapFeedback();
+        }}
+        onDragMove={({ touchData: { absoluteY } }) => {
+          if (!drag.current) return;
+          drag.current.startY ??= absoluteY;
+          drag.current.moved ||= Math.abs(absoluteY - drag.current.startY) > LONGEST_TAP_SLIDE;
         }}
         onOrderChange={({ key }) => {
           drag.current = { id: key, moved: true };

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { IconDisc } from './Icon';
 import { Item } from './Item';
 import { Sheet } from './Sheet';
-import { Text } from './Text';
 
 interface Props {
-  title: string;
+  rowName: string;
   index: number;
   count: number;
   onMove(to: number): void;
@@ -15,7 +14,7 @@ interface Props {
 }
 
 /** Moves one row of a list without dragging. */
-export function MoveSheet({ title, index, count, onMove, onClose }: Props): ReactNode {
+export function MoveSheet({ rowName, index, count, onMove, onClose }: Props): ReactNode {
   const { t } = useTranslation('controls');
   const moves = [
     { name: 'top', icon: 'arrow-up', to: 0 },
@@ -24,10 +23,8 @@ export function MoveSheet({ title, index, count, onMove, onClose }: Props): Reac
     { name: 'bottom', icon: 'arrow-down', to: count - 1 },
   ] as const;
   return (
-    <Sheet visible title={title} onClose={onClose}>
-      <Text variant="meta" color="muted">
-        {t('reorder.place', { place: index + 1, total: count })}
-      </Text>
+    <Sheet visible title={t('reorder.title')} onClose={onClose}>
+      <Item title={rowName} subtitle={t('reorder.place', { place: index + 1, total: count })} />
       {moves
         .filter(({ to }) => to !== index && to >= 0 && to < count)
         .map(({ name, icon, to }) => (
