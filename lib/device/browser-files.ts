@@ -2,6 +2,7 @@ import { createStore, delMany, get, keys, set } from 'idb-keyval';
 
 import { Unreachable } from '../api/api';
 import type { FileStore } from './file-store';
+import { withRoom } from './room';
 
 export function browserFiles(serverUrl: string): FileStore {
   const store = createStore('tallyfolk-files', 'files');
@@ -15,7 +16,7 @@ export function browserFiles(serverUrl: string): FileStore {
 
   return {
     keys: () => keys<string>(store),
-    keep: (key, { uri }) => keepFrom(key, uri),
+    keep: (key, { uri }) => withRoom(() => keepFrom(key, uri)),
     download: (key, { path, token, signal }) =>
       keepFrom(key, `${serverUrl}/api${path}`, {
         signal,

@@ -1,5 +1,6 @@
 import { createStore, delMany, getMany, promisifyRequest, set, update } from 'idb-keyval';
 
+import { withRoom } from './room';
 import type { Storage } from './storage';
 
 export function browserStorage(): Storage {
@@ -12,7 +13,7 @@ export function browserStorage(): Storage {
       );
     },
     getMany: (keys) => getMany<string | undefined>(keys, store),
-    set: (key, value) => set(key, value, store),
+    set: (key, value) => withRoom(() => set(key, value, store)),
     update: (key, rewrite) => update(key, rewrite, store),
     remove: (keys) => delMany(keys, store),
   };

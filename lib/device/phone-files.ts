@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileStore } from './file-store';
 import { passingFolder } from './passing-files';
+import { withRoom } from './room';
 
 /** Not in the cache folder, which the system empties when it likes. */
 function folder(): Directory {
@@ -20,7 +21,8 @@ export function phoneFiles(serverUrl: string): FileStore {
       folder()
         .list()
         .map(({ name }) => name),
-    keep: (key, { uri }) => new File(uri).copy(new File(folder(), key), { overwrite: true }),
+    keep: (key, { uri }) =>
+      withRoom(() => new File(uri).copy(new File(folder(), key), { overwrite: true })),
     async download(key, { path, token, signal }) {
       // Android writes straight into the target, and leaves half a file if the signal goes.
       const partName = `${Date.now()}-${key}`;

@@ -3,6 +3,7 @@ import { QueryObserver } from '@tanstack/react-query';
 import { coalesced } from '../async';
 import type { FileStore } from '../device/file-store';
 import { clearPassingFiles } from '../device/passing-files';
+import { offerRoom } from '../device/room';
 import type { Account } from '../session';
 import { fileKey, readFileKey } from './document-files';
 
@@ -35,7 +36,25 @@ export async function forgetFiles(files: FileStore, account: Holder): Promise<vo
   clearPassingFiles();
 }
 
-/** Removes each file once its group, its document or its upload is gone. Returns how to stop. */
+/** Only a file that the server is known to hold can go. The largest goes, so that few have to. */
+async function removeLargestCopy(files: FileStore, account: Holder): Promise<boolean> {
+  const copies: { key: string; sizeBytes: number }[] = [];
+  for (const key of await ownKeys(files, account)) {
+    const { groupId, id } = readFileKey(key);
+    const held = await (await account.replica.cache.findCopy(groupId))?.kinds.documents.held();
+    const document = held?.records.get(id);
+    if (document && !queuedKeys(account).includes(key))
+      copies.push({ key, sizeBytes: Number(document.sizeBytes) });
+  }
+  const [largest] = copies.sort((a, b) => b.sizeBytes - a.sizeBytes);
+  if (largest) await files.remove([largest.key]);
+  return largest !== undefined;
+}
+
+/**
+ * Removes each file once its group, its document or its upload is gone, or sooner if a write or an
+ * upload needs its room. Returns how to stop.
+ */
 export function pruneFilesAsTheyGo(files: FileStore, account: Holder): () => void {
   const { cache, outbox } = account.replica;
   const seenQueued = new Set<string>();
@@ -72,6 +91,7 @@ export function pruneFilesAsTheyGo(files: FileStore, account: Holder): () => voi
   onOutboxChange();
   pruneSoon();
   const stops = [
+    offerRoom(() => removeLargestCopy(files, account)),
     outbox.writes.subscribe(onOutboxChange),
     cache.latestArrival.subscribe(
       () => cache.latestArrival.get()?.kind === 'documents' && pruneSoon(),

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
@@ -9,6 +10,7 @@ import { Platform } from 'react-native';
 import PhoneFormData from 'react-native/Libraries/Network/FormData';
 
 import { phoneFiles } from '@/lib/device/phone-files';
+import { phoneStorage } from '@/lib/device/phone-storage';
 
 import { MemoryServer } from '../stand-ins/memory-server';
 import { renderApp } from '../support/render-app';
@@ -37,10 +39,10 @@ const namesIn = (folder) =>
 const press = async (name: string | RegExp, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name }));
 
-async function openDocuments(path = 'documents') {
+async function openDocuments(path = 'documents', services = {}) {
   const server = new MemoryServer();
   const [ben, ana] = await server.formGroup(['Ben', 'Ana']);
-  const app = renderApp(server, ana.person, `${ana.path}/${path}`);
+  const app = renderApp(server, ana.person, `${ana.path}/${path}`, services);
   const filesOnDevice = async () =>
     (await app.services.files.keys()).filter((key) => key.includes(ana.group.id));
   return { ...app, server, ana, ben, filesOnDevice };
@@ -245,6 +247,40 @@ test.each([
 
   await waitFor(async () => expect(await app.filesOnDevice()).not.toContain(sent));
   expect(await app.filesOnDevice()).toHaveLength(1);
+});
+
+test('on a full phone, only files that the server holds give way to an upload or a write', async () => {
+  const storage = phoneStorage();
+  const { ana, setOnline, filesOnDevice } = await openDocuments('documents', { storage });
+  for (const name of ['Map.pdf', 'Thick brochure.pdf']) {
+    await press('Add document');
+    await saveFile(name);
+  }
+  await waitFor(async () => expect(await storage.keys('outbox/')).toEqual([]));
+  const [map, brochure] = (await ana.list('documents')).map(({ id }) =>
+    expect.stringContaining(id),
+  );
+  await setOnline(false);
+  const space = jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(0);
+  const full = new Error('The disk is full.');
+
+  jest.spyOn(File.prototype, 'copy').mockRejectedValueOnce(full);
+  await press('Add document');
+  await saveFile('Unsent.pdf');
+  expect(await filesOnDevice()).toContainEqual(map);
+  expect(await filesOnDevice()).not.toContainEqual(brochure);
+
+  // Twice, so that the file that is not yet sent would be the next to go.
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(full).mockRejectedValueOnce(full);
+  act(() => router.push(`${ana.path}/notes/edit`));
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Gate 12');
+  await press('Save');
+  await waitFor(async () => expect(await filesOnDevice()).not.toContainEqual(map));
+
+  await setOnline(true);
+  await waitFor(async () => expect(await ana.list('notes')).toHaveLength(1));
+  await waitFor(async () => expect(await ana.list('documents')).toHaveLength(3));
+  space.mockRestore();
 });
 
 test('the phone downloads with its token, and keeps nothing of a download that breaks off', async () => {
