@@ -7,27 +7,8 @@ import { FONTS } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 import { useWatched } from '@/hooks/useWatched';
 import type { Point } from '@/lib/map/messages';
+import { PIN_HEIGHT, routePins } from '@/lib/map/route-pins';
 import type { Watched } from '@/lib/watched';
-
-const RADIUS = 16;
-const NEAR = 22;
-const MOST_NUMBERS = 3;
-const BEYOND_ANY_MAP = 1000;
-
-/** Stops that would hide each other, such as a hotel at both ends of a day, share one pin. */
-function numberedPins(points: Point[]): (Point & { label: string })[] {
-  const pins: (Point & { numbers: number[] })[] = [];
-  points.forEach(({ x, y }, index) => {
-    if (Math.min(x, y) < -RADIUS || Math.max(x, y) > BEYOND_ANY_MAP) return;
-    const shared = pins.find((pin) => Math.abs(pin.x - x) < NEAR && Math.abs(pin.y - y) < NEAR);
-    if (shared) shared.numbers.push(index + 1);
-    else pins.push({ x, y, numbers: [index + 1] });
-  });
-  return pins.map(({ numbers, ...point }) => ({
-    ...point,
-    label: numbers.slice(0, MOST_NUMBERS).join(', ') + (numbers.length > MOST_NUMBERS ? '…' : ''),
-  }));
-}
 
 /** Lies over the map. Only this is drawn again as the map moves. */
 export function RouteLine({ route }: { route: Watched<Point[]> }): ReactNode {
@@ -51,33 +32,30 @@ export function RouteLine({ route }: { route: Watched<Point[]> }): ReactNode {
           strokeLinejoin="round"
           strokeLinecap="round"
         />
-        {numberedPins(points).map(({ x, y, label }) => {
-          const width = Math.max(RADIUS * 2, label.length * 7 + RADIUS);
-          return (
-            <G key={label}>
-              <Rect
-                x={x - width / 2}
-                y={y - RADIUS}
-                width={width}
-                height={RADIUS * 2}
-                rx={RADIUS}
-                fill={colors.primary}
-                stroke={colors.card}
-                strokeWidth={2}
-              />
-              <Text
-                x={x}
-                y={y + 5}
-                textAnchor="middle"
-                fontFamily={FONTS.bold}
-                fontSize={14}
-                fill={colors.onFill}
-              >
-                {label}
-              </Text>
-            </G>
-          );
-        })}
+        {routePins(points).map(({ x, y, label, width }) => (
+          <G key={label}>
+            <Rect
+              x={x - width / 2}
+              y={y - PIN_HEIGHT / 2}
+              width={width}
+              height={PIN_HEIGHT}
+              rx={PIN_HEIGHT / 2}
+              fill={colors.primary}
+              stroke={colors.card}
+              strokeWidth={2}
+            />
+            <Text
+              x={x}
+              y={y + 5}
+              textAnchor="middle"
+              fontFamily={FONTS.bold}
+              fontSize={14}
+              fill={colors.onFill}
+            >
+              {label}
+            </Text>
+          </G>
+        ))}
       </Svg>
     </View>
   );
