@@ -1,24 +1,25 @@
 import { addMonths } from 'date-fns/addMonths';
-import { StyleSheet } from 'react-native';
-import { Card } from '@/components/ui/Card';
-import { MonthGrid } from '@/components/ui/MonthGrid';
-import { SPACE } from '@/constants/layout';
 import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ToolScreen } from '@/components/group/GroupScreen';
+import { Card } from '@/components/ui/Card';
 import { Segmented } from '@/components/ui/Choice';
 import { List } from '@/components/ui/List';
+import { MonthGrid } from '@/components/ui/MonthGrid';
 import { Section } from '@/components/ui/Section';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/constants/layout';
 import { useGroup } from '@/context/GroupContext';
 import { useClock } from '@/hooks/useClock';
-import { agendaRows, dayRows, eventsOn } from '@/lib/calendar/schedule';
+import { agendaRows, dayRows, daysOf, eventsOn } from '@/lib/calendar/schedule';
 import { dateOf, dayOf, formatDay } from '@/lib/format/dates';
 
 import { EventCard } from './EventCard';
+import { useNextAdded } from './useNextAdded';
 import { useSchedule } from './useSchedule';
 
 const VIEWS = ['month', 'agenda'] as const;
@@ -42,12 +43,18 @@ export function CalendarScreen(): ReactNode {
     () => (isMonth ? dayRows(schedule, selected) : agendaRows(schedule, selected, rowCount)),
     [isMonth, schedule, selected, rowCount],
   );
-  const add = (): void => router.navigate(href('calendar/edit', { day: selected }));
+  // The month turns to a new event, which may have been given another day in the editor.
+  const expectEvent = useNextAdded('events', (event) => setPicked(daysOf(event).first));
   const toToday = {
     label: t('common:dates.today'),
     spokenLabel: t('goToToday'),
     onPress: () => setPicked(null),
   };
+
+  function add(): void {
+    expectEvent();
+    router.navigate(href('calendar/edit', { day: selected }));
+  }
 
   function marksOn(day: string, dayName: string): { count: number; label: string } {
     const count = eventsOn(schedule, day).length;

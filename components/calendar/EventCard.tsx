@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Item } from '@/components/ui/Item';
 import { SPACE } from '@/constants/layout';
@@ -11,6 +10,8 @@ import { useRecord } from '@/hooks/useRecords';
 import { useTheme } from '@/hooks/useTheme';
 import { describeHours, describeWhen } from '@/lib/calendar/event-words';
 import type { Shown } from '@/lib/sync/overlay';
+
+import { LinkLine } from './LinkLine';
 
 /** Under a heading for `day`, it gives only that day's hours. */
 export function EventCard({ event, day }: { event: Shown<'events'>; day?: string }): ReactNode {
@@ -28,7 +29,7 @@ export function EventCard({ event, day }: { event: Shown<'events'>; day?: string
         pending={event.pending}
       >
         {place && group.tools.includes('map') && (
-          <Badge icon="location-outline" label={place.name} />
+          <LinkLine icon="location-outline" name={place.name} />
         )}
       </Item>
     </Card>

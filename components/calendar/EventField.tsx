@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { FieldProps } from '@/components/ui/Field';
 import { PickerField } from '@/components/ui/PickerField';
+import { PickSheet, searchByTitle } from '@/components/ui/PickSheet';
 import { useGroup } from '@/context/GroupContext';
 import { useRecord, useRecords } from '@/hooks/useRecords';
 import { describeWhen } from '@/lib/calendar/event-words';
 import { scheduleOf } from '@/lib/calendar/schedule';
 import { today } from '@/lib/format/dates';
 import type { CalendarEvent } from '@/shared/records/kinds/events';
-
-import { PickSheet, searchByTitle } from '@/components/ui/PickSheet';
 
 interface Props extends FieldProps {
   /** What stands for no event. */

@@ -1,9 +1,9 @@
-import { DetailScreen } from '@/components/group/DetailScreen';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LinkedDocuments } from '@/components/documents/LinkedDocuments';
+import { DetailScreen } from '@/components/group/DetailScreen';
 import { GroupScreen } from '@/components/group/GroupScreen';
 import { EventPlaces } from '@/components/map/EventPlaces';
 import { PendingBadge } from '@/components/ui/Badge';
@@ -21,7 +21,7 @@ import { confirm } from '@/lib/confirm';
 export function EventScreen(): ReactNode {
   const { t } = useTranslation(['calendar', 'common']);
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { group, href, nameOf } = useGroup();
+  const { group, href, myId, nameOf } = useGroup();
   const { record: event, load } = useRecord('events', id);
   const writer = useRecordWriter('events');
 
@@ -57,7 +57,9 @@ export function EventScreen(): ReactNode {
           <Column fill gap="hair">
             <Text variant="strong">{describeWhen(event)}</Text>
             <Text variant="meta" color="muted">
-              {t('addedBy', { name: nameOf(event.createdBy) })}
+              {t(event.createdBy === myId ? 'addedByMe' : 'addedBy', {
+                name: nameOf(event.createdBy),
+              })}
             </Text>
             {event.pending && <PendingBadge />}
           </Column>

@@ -1,12 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
+import { LinkLine } from '@/components/calendar/LinkLine';
 import { Card } from '@/components/ui/Card';
-import { Icon, IconDisc } from '@/components/ui/Icon';
+import { IconDisc } from '@/components/ui/Icon';
 import { Item } from '@/components/ui/Item';
-import { Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { useGroup } from '@/context/GroupContext';
 import type { Shown } from '@/lib/sync/overlay';
 
@@ -30,20 +28,9 @@ export function DocumentCard({ document, hideEvent }: Props): ReactNode {
         title={document.title}
         subtitle={describeDocument(document)}
       >
-        {event && (
-          <Row gap="tight">
-            <Icon name="calendar-outline" size={14} color="secondary" />
-            <Text variant="meta" color="secondary" numberOfLines={1} style={styles.event}>
-              {event.title}
-            </Text>
-          </Row>
-        )}
+        {event && <LinkLine icon="calendar-outline" name={event.title} />}
         {document.pending && <UploadProgress documentId={document.id} />}
       </Item>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  event: { flex: 1 },
-});

@@ -4,6 +4,7 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { EventField } from '@/components/calendar/EventField';
 import { FormText } from '@/components/form/FormText';
 import { RecordEditor } from '@/components/form/RecordEditor';
 import { ChipChoice } from '@/components/ui/Choice';
@@ -18,7 +19,6 @@ import { queueFile } from '@/lib/documents/document-files';
 import { DOCUMENT_KINDS, documentSchema } from '@/shared/records/kinds/documents';
 
 import { KIND_ICONS } from './document-looks';
-import { EventField } from '@/components/calendar/EventField';
 import { type ChosenFile, FileField } from './FileField';
 import { useAnswer } from './useAnswer';
 import { useLinked } from './useDocuments';

@@ -1,8 +1,8 @@
-import { DetailScreen } from '@/components/group/DetailScreen';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DetailScreen } from '@/components/group/DetailScreen';
 import { GroupScreen } from '@/components/group/GroupScreen';
 import { Card } from '@/components/ui/Card';
 import { Icon, IconDisc } from '@/components/ui/Icon';

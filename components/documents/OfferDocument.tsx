@@ -3,12 +3,12 @@ import { type ComponentProps, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { PickSheet, searchByTitle } from '@/components/ui/PickSheet';
 import { useGroup } from '@/context/GroupContext';
 import { useRecords } from '@/hooks/useRecords';
 import type { GroupDocument } from '@/shared/records/kinds/documents';
 
 import { describeDocument, iconOfDocument } from './document-looks';
-import { PickSheet, searchByTitle } from '@/components/ui/PickSheet';
 import { latestFirst } from './useDocuments';
 
 interface Props extends Omit<ComponentProps<typeof Button>, 'onPress'> {

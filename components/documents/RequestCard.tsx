@@ -22,7 +22,7 @@ export function RequestStanding({ request }: { request: ShownRequest }): ReactNo
   const answered = Object.keys(fulfilled).length;
   return (
     <Column gap="tight">
-      <Text variant="meta" color="muted" numberOfLines={2}>
+      <Text variant="meta" color="muted">
         {t(createdBy === myId ? 'requests.askedByMe' : 'requests.askedBy', {
           name: nameOf(createdBy),
           day: formatDay(dayOf(new Date(createdAt))),

@@ -1,8 +1,8 @@
-import { DetailScreen } from '@/components/group/DetailScreen';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DetailScreen } from '@/components/group/DetailScreen';
 import { GroupScreen } from '@/components/group/GroupScreen';
 import { MemberAvatar } from '@/components/group/MemberAvatar';
 import { Button } from '@/components/ui/Button';

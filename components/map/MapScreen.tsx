@@ -3,12 +3,9 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useNextAdded } from '@/components/calendar/useNextAdded';
 import { ToolScreen } from '@/components/group/GroupScreen';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { IconDisc } from '@/components/ui/Icon';
-import { Item } from '@/components/ui/Item';
-import { List } from '@/components/ui/List';
 import { SPACE } from '@/constants/layout';
 import { useGroup } from '@/context/GroupContext';
 import { useAction } from '@/hooks/useAction';
@@ -16,43 +13,13 @@ import { useRecords } from '@/hooks/useRecords';
 import { formatCoordinates } from '@/lib/map/coordinates';
 import type { Focus } from '@/lib/map/messages';
 import { askForPosition, positionIfPermitted } from '@/lib/map/my-position';
-import { searchPlaces } from '@/shared/place-search';
 import type { Position } from '@/shared/records/kinds/places';
 
 import { MapView } from './MapView';
+import { PlaceList } from './PlaceList';
 import { SearchOverMap } from './SearchOverMap';
 import type { Spot } from './spot';
 import { SpotCard } from './SpotCard';
-import { SpotItem } from './SpotItem';
-
-function PlaceList({ onPick }: { onPick(spot: Spot): void }): ReactNode {
-  const { t } = useTranslation('map');
-  const { records, load } = useRecords('places');
-  const places = useMemo(() => searchPlaces(records, ''), [records]);
-  return (
-    <List
-      bare
-      load={load}
-      items={places}
-      renderItem={(place) => (
-        <Card style={styles.place} onPress={() => onPick(place)}>
-          <SpotItem spot={place} />
-        </Card>
-      )}
-      footer={
-        places.length === 0 ? (
-          <Card>
-            <Item
-              leading={<IconDisc name="location-outline" />}
-              title={t('emptyTitle')}
-              subtitle={t('emptyHint')}
-            />
-          </Card>
-        ) : null
-      }
-    />
-  );
-}
 
 function Selection({ spot, onClose }: { spot: Spot; onClose(): void }): ReactNode {
   const { t } = useTranslation('map');
@@ -103,10 +70,16 @@ export function MapScreen(): ReactNode {
     setFocus({ on: 'selected' });
   }
 
+  const expectPlace = useNextAdded('places', goTo);
+  function add(): void {
+    expectPlace();
+    router.navigate(href('map/edit'));
+  }
+
   return (
     <ToolScreen
       tool="map"
-      add={{ label: t('add'), onPress: () => router.navigate(href('map/edit')) }}
+      add={{ label: t('add'), onPress: add }}
       actions={
         <Button
           label={t('itinerary.title')}
@@ -134,7 +107,7 @@ export function MapScreen(): ReactNode {
           />
           <View style={styles.below}>
             {selected ? (
-              <Selection spot={selected} onClose={() => setPicked(undefined)} />
+              <Selection key={selected.id} spot={selected} onClose={() => setPicked(undefined)} />
             ) : (
               <PlaceList onPick={goTo} />
             )}
@@ -150,10 +123,5 @@ const styles = StyleSheet.create({
   itinerary: { marginEnd: -SPACE.between },
   map: { flex: 3, minHeight: 204 },
   below: { flex: 2 },
-  place: {
-    paddingVertical: SPACE.small,
-    paddingHorizontal: SPACE.between,
-    marginBottom: SPACE.tight,
-  },
   selection: { paddingVertical: SPACE.small },
 });

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { type ReactNode, useEffect, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useNextAdded } from '@/components/calendar/useNextAdded';
 import { SearchSheet } from '@/components/ui/SearchSheet';
 import { useGroup } from '@/context/GroupContext';
 import { useServices } from '@/context/ServicesContext';
-import { useRecords } from '@/hooks/useRecords';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { placeSchema } from '@/shared/records/kinds/places';
 
@@ -22,23 +22,13 @@ interface Props {
 /** Picks a saved place. A town, pasted coordinates or a new place is saved on the way. */
 export function PlacePicker({ visible, title, onPick, onClose }: Props): ReactNode {
   const { t } = useTranslation('map');
-  const { href, myId } = useGroup();
+  const { href } = useGroup();
   const { newId } = useServices();
-  const { records, byId } = useRecords('places');
   const writer = useRecordWriter('places');
-
-  // Set while the place editor is open, so that what I save there comes back as the pick.
-  const knownBeforeEditor = useRef<typeof byId>(null);
-  useEffect(() => {
-    const known = knownBeforeEditor.current;
-    const added =
-      known && records.find(({ id, createdBy }) => createdBy === myId && !known.has(id));
-    if (added || visible) knownBeforeEditor.current = null;
-    if (added) onPick(added.id);
-  }, [records, myId, visible, onPick]);
+  const expectPlace = useNextAdded('places', ({ id }) => onPick(id));
 
   function openEditor(name: string): void {
-    knownBeforeEditor.current = byId;
+    expectPlace();
     router.navigate(href('map/edit', { name }));
   }
 

@@ -19,9 +19,16 @@ interface Props {
   onClose?(): void;
 }
 
+// The heading may cut a longer name or address short, so that one is repeated in full.
+const LONGEST_IN_HEADING = 40;
+
 export function SpotCard({ spot, action, onClose }: Props): ReactNode {
   const { t } = useTranslation('map');
   const open = useAction(() => openInMapsApp(spot));
+  const tooLong = [spot.name, spot.address ?? ''].filter(
+    ({ length }) => length > LONGEST_IN_HEADING,
+  );
+  const details = spot.note ? [...tooLong, spot.note] : tooLong;
   return (
     <Card>
       <SpotItem
@@ -32,7 +39,6 @@ export function SpotCard({ spot, action, onClose }: Props): ReactNode {
           )
         }
       />
-      {spot.note ? <Text selectable>{spot.note}</Text> : null}
       <Row wrap gap="small">
         <Button
           label={t('openInMaps')}
@@ -45,6 +51,11 @@ export function SpotCard({ spot, action, onClose }: Props): ReactNode {
         />
         {action && <Button {...action} look="tinted" compact style={styles.button} />}
       </Row>
+      {details.map((text, index) => (
+        <Text key={index} selectable>
+          {text}
+        </Text>
+      ))}
     </Card>
   );
 }

@@ -1,10 +1,10 @@
-import { StyleSheet, View } from 'react-native';
-import { SPACE } from '@/constants/layout';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { List } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
+import { SPACE } from '@/constants/layout';
 
 import type { Spot } from './spot';
 import { SpotItem } from './SpotItem';

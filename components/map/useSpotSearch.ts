@@ -1,9 +1,9 @@
-import { lazyHook } from '@/hooks/useLazy';
 import { useQuery } from '@tanstack/react-query';
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 
 import { useGroup } from '@/context/GroupContext';
 import { useAccount } from '@/context/SessionContext';
+import { lazyHook } from '@/hooks/useLazy';
 import type { Load } from '@/hooks/useLoad';
 import { useRecords } from '@/hooks/useRecords';
 import { loadTowns } from '@/lib/map/bundled';

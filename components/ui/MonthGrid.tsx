@@ -8,13 +8,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { RADIUS, SPACE, TOUCH_SIZE } from '@/constants/layout';
+import { useTheme } from '@/hooks/useTheme';
+import { dayOf, formatDate } from '@/lib/format/dates';
+
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { RADIUS, SPACE, TOUCH_SIZE } from '@/constants/layout';
-import { useTheme } from '@/hooks/useTheme';
-import { dayOf, formatDate } from '@/lib/format/dates';
 
 interface Props {
   /** Any date in the month to show. */

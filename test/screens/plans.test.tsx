@@ -112,7 +112,16 @@ test('an event is added on the day picked in the month, and opens', async () => 
   await expectStored(ben, 'events', [{ allDay: true, start: fifteenth, end: fifteenth }]);
   expect(await screen.findByRole('radio', { name: /1 event$/ })).toHaveTextContent('15');
   await press(/Moving day/);
-  expect(await screen.findByText('Added by Ana')).toBeOnTheScreen();
+  expect(await screen.findByText('Added by you')).toBeOnTheScreen();
+
+  // The month follows an event that was given another day.
+  await press('Back');
+  await press('Add event');
+  await type('Title', 'House-warming');
+  await pickWithSystemPicker(/^Start date/, new Date(2099, 2, 5));
+  await press('Save');
+  expect(await screen.findByText('March 2099')).toBeOnTheScreen();
+  expect(await screen.findByText('House-warming')).toBeOnTheScreen();
 });
 
 test('a poll takes several choices, and closes on screen when its time comes', async () => {
