@@ -23,7 +23,7 @@ test('an all-day event shows on each of its days, on both sides of the date line
   await field(anaPage, 'Title').fill('Ski trip');
   await button(anaPage, 'Start time: 9:00 AM').click();
   for (const name of ['PM', '12', ':35'])
-    await anaPage.getByRole('radio', { name, exact: true }).click();
+    await anaPage.getByRole('dialog').getByRole('radio', { name, exact: true }).click();
   await button(anaPage, 'A minute later').click();
   await expectAccessible(anaPage);
   await button(anaPage, 'Done').click();
@@ -31,7 +31,7 @@ test('an all-day event shows on each of its days, on both sides of the date line
   await button(anaPage, /^Start date/).click();
   await button(anaPage, `Show ${YEAR + 1}`).click();
   await button(anaPage, 'Previous month').click();
-  await expect(text(anaPage, `February ${YEAR + 1}`)).toBeVisible();
+  await expect(anaPage.getByRole('dialog')).toContainText(`February ${YEAR + 1}`);
   await expectAccessible(anaPage);
   await anaPage.keyboard.press('Escape');
 
@@ -55,6 +55,7 @@ test('an all-day event shows on each of its days, on both sides of the date line
       await expect(page.getByRole('heading', { name: `Mar ${day}` })).toBeVisible();
     await expect(text(page, 'Ski trip')).toHaveCount(3);
   }
+  await expectAccessible(benPage);
 
   await button(anaPage, /Day 2 of 3/).click();
   await expect(button(anaPage, 'Open in Maps')).toBeVisible();
@@ -62,6 +63,8 @@ test('an all-day event shows on each of its days, on both sides of the date line
 
   await button(anaPage, 'Plan the itinerary').click();
   await button(anaPage, 'Add the first stop').click();
+  await expect(anaPage.getByRole('dialog')).toBeVisible();
+  await expectAccessible(anaPage);
   await button(anaPage, /^Innsbruck/).click();
   await expect(button(anaPage, 'Remove stop Innsbruck')).toBeVisible();
   await button(anaPage, 'Clear Event').click();

@@ -41,7 +41,9 @@ test('acceptance check 7: an excluded member starts unticked, can be ticked, and
   await field(page, 'Title').fill('Passport');
   await expectAccessible(page);
   await button(page, 'Save').click();
-  await button(page, /Passport.*0 of 2 answered/).click();
+  await expect(text(page, '0 of 2 answered')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, /Passport/).click();
 
   await expect(text(miaPage, 'Asked of you')).toBeVisible();
   await expectAccessible(miaPage);
@@ -103,6 +105,7 @@ test('a ticket chosen offline survives a restart, reaches a second member and re
   const benPage = await openApp(ben.person, `${ben.path}/documents`);
 
   await button(page, 'Event: No event').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
   await expectAccessible(page);
   await button(page, /Flight to Lisbon/).click();
   await page.context().setOffline(true);

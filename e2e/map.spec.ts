@@ -143,9 +143,13 @@ test('with location denied, a search still finds a town, coordinates and saved p
   await button(page, 'Save').click();
   await expect(text(page, 'Choose where it is.')).toBeVisible();
   await button(page, /^Position/).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await expectAccessible(page);
   await field(page, SEARCH).fill('38.5687° N, 7.9089° W');
   await button(page, /^38.56870, -7.90890/).click();
   await button(page, 'Save').click();
+  await expect(pin(page, 'Chapel of Bones').locator('.selected')).toBeInViewport();
+  await button(page, 'Back to the list').click();
 
   await field(page, SEARCH).fill('bones chapel');
   await button(page, /^Chapel of Bones/).click();
