@@ -58,6 +58,8 @@ test.each([
   }
 
   await tap('Milk', 1000, 200);
+  // Once as a click whose touch began beside the row, and once as a whole tap.
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Flour' }));
   await tap('Flour', 1200, 203);
   await tap('Eggs', 1400, 270);
   await tap('Tea', 2000, 270);
