@@ -25,4 +25,9 @@ const project = (platform) => ({
   ],
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 180_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  // Each worker compiles the whole app, so more of them gain little.
+  maxWorkers: 2,
+  testTimeout: 180_000,
+};
