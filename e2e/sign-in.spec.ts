@@ -14,7 +14,7 @@ async function requestCode(page, email) {
   return (await latestSignInMail(new URL(page.url()).origin, email)).code;
 }
 
-test('a new user signs in with a mailed code and is asked their name first', async ({
+test('a new user signs in with a mailed code, gives their name, and gets to the link they opened', async ({
   openApp,
 }) => {
   const page = await openApp(null);
@@ -30,10 +30,12 @@ test('a new user signs in with a mailed code and is asked their name first', asy
   await field(page, 'Six-digit code').fill(code);
 
   await expect(field(page, 'Your name')).toBeVisible();
-  await page.goto('/groups/new');
+  await page.goto('/groups/new?type=trip');
   await field(page, 'Your name').fill('Ana');
   await expectAccessible(page);
   await button(page, 'Continue').click();
+  await expect(page.getByRole('radio', { name: 'Trip' })).toBeChecked();
+  await button(page, 'Close').click();
   await expect(button(page, 'Create your first group')).toBeVisible();
 });
 
@@ -65,12 +67,12 @@ test('a mailed link spends nothing until it is confirmed', async ({
   await expect(field(onlooker, 'E-mail')).toBeVisible();
 });
 
-test('a 401 leads back to Sign-in, where a test login takes one tap', async ({
+test('a 401 leads back to Sign-in, and the next account starts on its own Groups', async ({
   formGroup,
   openApp,
 }) => {
   const [ana] = await formGroup(['Ana'], { name: 'Elm Street' });
-  const page = await openApp(ana.person);
+  const page = await openApp(ana.person, `${ana.path}/expenses`);
   await expect(text(page, 'Elm Street')).toBeVisible();
 
   await ana.api.post('/auth/sign-out');
@@ -79,6 +81,7 @@ test('a 401 leads back to Sign-in, where a test login takes one tap', async ({
 
   await button(page, /^Noor/).click();
   await expect(button(page, 'Create your first group')).toBeVisible();
+  await expect(page).toHaveURL('/');
 });
 
 test('signing out warns of a pending change, which is sent after the next sign-in', async ({

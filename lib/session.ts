@@ -13,6 +13,8 @@ export interface Account extends SignIn {
 export class Session {
   /** Undefined until the stored sign-in has been read. */
   readonly account = new Watched<Account | null | undefined>(undefined);
+  private keptLink: string | undefined;
+  private hasSignedOut = false;
 
   constructor(private readonly services: Services) {}
 
@@ -69,11 +71,24 @@ export class Session {
   async forget(): Promise<void> {
     const account = this.account.get();
     if (!account) return;
+    this.hasSignedOut = true;
     this.pause();
     this.account.set(null);
     if (await this.isStored(account)) await this.services.signInStore.save(null);
     await account.replica.cache.erase();
     await forgetFiles(this.services.files, account);
+  }
+
+  /** Holds an address that was opened before signing in. */
+  keepLink(href: string): void {
+    this.keptLink = href;
+  }
+
+  /** Gives it out once, and never after a sign-out, when it may be the last account's screen. */
+  takeLink(): string | undefined {
+    const href = this.keptLink;
+    this.keptLink = undefined;
+    return this.hasSignedOut ? undefined : href;
   }
 
   pause(): void {

@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACE, TOUCH_SIZE } from '@/constants/layout';
 import { useServices } from '@/context/ServicesContext';
-import { useAccount } from '@/context/SessionContext';
+import { useAccount, useSession } from '@/context/SessionContext';
 import { useGroups } from '@/hooks/useGroups';
 import { pendingInvite } from '@/lib/groups/pending-invite';
 
@@ -32,18 +32,23 @@ function ProfileButton(): ReactNode {
   );
 }
 
-/** Signing in ends on this screen, so this is where an invite link carries on. */
-function useResumedInvite(): void {
+/** Signing in ends on this screen, so this is where a link opened before it carries on. */
+function useResumedLink(): void {
   const { storage } = useServices();
+  const session = useSession();
   useEffect(() => {
-    void pendingInvite(storage).then((code) => code && router.navigate(joinHref(code)));
-  }, [storage]);
+    void pendingInvite(storage).then((code) => {
+      const kept = session.takeLink();
+      const href = code ? joinHref(code) : kept;
+      if (href) router.navigate(href);
+    });
+  }, [storage, session]);
 }
 
 export function GroupsScreen(): ReactNode {
   const { t } = useTranslation('groups');
   const { groups, load } = useGroups();
-  useResumedInvite();
+  useResumedLink();
   return (
     <Screen
       title={t('list.title')}

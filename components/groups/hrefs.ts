@@ -1,5 +1,7 @@
+import { withQuery } from '@/lib/navigation';
+
 export const NEW_GROUP_HREF = '/groups/new';
 
 export function joinHref(code?: string): string {
-  return code ? `/join?${new URLSearchParams({ code }).toString()}` : '/join';
+  return withQuery('/join', code ? { code } : {});
 }
