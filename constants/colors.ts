@@ -67,7 +67,4 @@ export const BRAND = {
   gradient: ['#C9403A', '#A32C3F'],
   white: '#FFFFFF',
   ink: '#272B2E',
-  coral: '#FF7466',
-  teal: '#56D1C7',
-  yellow: '#FFDF6B',
 } as const;

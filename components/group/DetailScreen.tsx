@@ -16,9 +16,9 @@ interface Props {
   /** What sort of record it is. It heads the screen in place of a long title. */
   kindName: string;
   parent: string;
-  editorHref: string;
+  editorHref?: string;
   /** The screen closes if it resolves true. */
-  onDelete(): Promise<boolean>;
+  onDelete?(): Promise<boolean>;
   children: ReactNode;
 }
 
@@ -37,7 +37,7 @@ export function DetailScreen({
   const { t } = useTranslation();
   const exit = useEditorExit(useGroup().href(parent));
   const remove = useAction(async () => {
-    if (await onDelete()) exit.finish();
+    if (await onDelete?.()) exit.finish();
   });
   const fitsHeader = title.length <= LONGEST_HEADER_TITLE;
   return (
@@ -46,17 +46,21 @@ export function DetailScreen({
       parent={parent}
       actions={
         <>
-          <IconButton
-            icon="create-outline"
-            label={t('actions.edit')}
-            onPress={() => router.navigate(editorHref)}
-          />
-          <IconButton
-            icon="trash-outline"
-            color="error"
-            label={t('actions.delete')}
-            onPress={remove.run}
-          />
+          {editorHref ? (
+            <IconButton
+              icon="create-outline"
+              label={t('actions.edit')}
+              onPress={() => router.navigate(editorHref)}
+            />
+          ) : null}
+          {onDelete && (
+            <IconButton
+              icon="trash-outline"
+              color="error"
+              label={t('actions.delete')}
+              onPress={remove.run}
+            />
+          )}
         </>
       }
     >

@@ -4,28 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { LinkedDocuments } from '@/components/documents/LinkedDocuments';
+import { DetailScreen } from '@/components/group/DetailScreen';
 import { GroupScreen } from '@/components/group/GroupScreen';
 import { RecordHistory } from '@/components/history/RecordHistory';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
 import { LoadState } from '@/components/ui/LoadState';
 import { Notice } from '@/components/ui/Notice';
-import { ScreenBody } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useGroup } from '@/context/GroupContext';
-import { useEditorExit } from '@/hooks/useEditorExit';
 import { useRecords } from '@/hooks/useRecords';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import type { Expense } from '@/shared/records/kinds/expenses';
 
 import { ExpenseBreakdown } from './ExpenseBreakdown';
 import { ExpenseSummary } from './ExpenseSummary';
-
-// The header would cut a longer title short, so that one goes in the body.
-const LONGEST_HEADER_TITLE = 40;
 
 function ExpenseActions({ expense: { id, deleted, updatedBy } }: { expense: Expense }): ReactNode {
   const { t } = useTranslation(['ledger', 'common']);
@@ -64,9 +59,8 @@ function ExpenseActions({ expense: { id, deleted, updatedBy } }: { expense: Expe
 }
 
 export function ExpenseScreen(): ReactNode {
-  const { t } = useTranslation(['ledger', 'common']);
+  const { t } = useTranslation('ledger');
   const { id } = useLocalSearchParams<{ id: string }>();
-  const exit = useEditorExit(useGroup().href('expenses'));
   const writer = useRecordWriter('expenses');
   const { byId, load } = useRecords('expenses');
   const expense = byId.get(id);
@@ -79,44 +73,30 @@ export function ExpenseScreen(): ReactNode {
   }
 
   const { title, kind, note, deleted } = expense;
-  const fitsHeader = title.length <= LONGEST_HEADER_TITLE;
-  async function remove(): Promise<void> {
-    if (await writer.removeWithUndo([id], t(`detail.deleted.${kind}`))) exit.finish();
-  }
+  const remove = (): Promise<boolean> => writer.removeWithUndo([id], t(`detail.deleted.${kind}`));
 
   return (
-    <GroupScreen
-      title={fitsHeader ? title : t(`kinds.${kind}`)}
+    <DetailScreen
+      title={title}
+      kindName={t(`kinds.${kind}`)}
       parent="expenses"
-      actions={
-        !deleted && (
-          <IconButton
-            icon="trash-outline"
-            color="error"
-            label={t('common:actions.delete')}
-            onPress={remove}
-          />
-        )
-      }
+      onDelete={deleted ? undefined : remove}
     >
-      <ScreenBody>
-        <Column>
-          {!fitsHeader && <Text variant="strong">{title}</Text>}
-          <ExpenseSummary expense={expense} />
-          <ExpenseActions expense={expense} />
-        </Column>
-        <ExpenseBreakdown expense={expense} />
-        {note ? (
-          <Section title={t('fields.note')}>
-            <Card>
-              <Text selectable>{note}</Text>
-            </Card>
-          </Section>
-        ) : null}
-        {!deleted && <LinkedDocuments expenseId={id} />}
-        <RecordHistory record={expense} />
-      </ScreenBody>
-    </GroupScreen>
+      <Column>
+        <ExpenseSummary expense={expense} />
+        <ExpenseActions expense={expense} />
+      </Column>
+      <ExpenseBreakdown expense={expense} />
+      {note ? (
+        <Section title={t('fields.note')}>
+          <Card>
+            <Text selectable>{note}</Text>
+          </Card>
+        </Section>
+      ) : null}
+      {!deleted && <LinkedDocuments expenseId={id} />}
+      <RecordHistory record={expense} />
+    </DetailScreen>
   );
 }
 
