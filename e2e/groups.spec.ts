@@ -40,6 +40,7 @@ test('acceptance check 1: a new group’s home shows only the tools that were ch
     /Expense$/,
     /Shopping item$/,
   ]);
+  await expectAccessible(page);
   await button(page, 'Expense').click();
   await expect(heading(page, 'New expense')).toBeVisible();
 });
@@ -132,6 +133,7 @@ test('two taps switch groups, and the last group’s data never shows under the 
   await expect(text(page, 'Boiler repair')).toBeVisible();
 
   await button(page, 'Flat, switch group').click();
+  await expectAccessible(page);
   await page.evaluate(() => {
     window.framesOfTrip = [];
     new MutationObserver(() => {

@@ -1,3 +1,4 @@
+import { TYPE } from '@/constants/typography';
 import { ACTIVITY_PAGE_SIZE } from '@/shared/activity';
 
 import { fillIn, saveAndClose } from './support/expense-editor';
@@ -134,4 +135,27 @@ test('a long ledger keeps its place, and mounts few rows, under another screen',
   expect(await page.getByText(/^Bill \d+$/).count()).toBeLessThan(40);
   await button(page, 'Back').click();
   await expect(text(page, 'Gas bill')).toBeInViewport();
+});
+
+test('on a small phone, a large group finds its payer, and long names push nothing aside', async ({
+  formGroup,
+  openApp,
+}) => {
+  const name = 'W'.repeat(40);
+  const [ana] = await formGroup(['Ana'], { name, currency: 'CHF' });
+  for (const guest of [...'BCDEFGH', name]) await ana.addGuest(guest);
+  const page = await openApp(ana.person, ana.path, { viewport: { width: 320, height: 568 } });
+  await expect(button(page, 'Quick add')).toBeInViewport({ ratio: 1 });
+
+  await page.goto(`${ana.path}/expenses/edit`);
+  await fillIn(page, { Title: 'Chalet', Amount: '999999.99' });
+  await button(page, 'Paid by: Find by name').click();
+  await fillIn(page, { 'Find by name': 'ww' });
+  await button(page, name).click();
+  await expect(page.getByRole('radio', { name, checked: true })).toBeInViewport();
+  await saveAndClose(page);
+
+  await text(page, 'Chalet').click();
+  const amount = text(page, 'CHF 999,999.99').first();
+  await expect(amount).toHaveCSS('height', `${TYPE.heading.lineHeight}px`);
 });

@@ -10,6 +10,7 @@ import { Item } from '@/components/ui/Item';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useAccount, useSession } from '@/context/SessionContext';
 import { useAction } from '@/hooks/useAction';
 
@@ -43,11 +44,11 @@ export function ProfileScreen(): ReactNode {
             onPress={() => setRenaming(true)}
           />
           {email !== null && (
-            <Item
-              leading={<IconDisc name="mail-outline" />}
-              title={t('profile.email')}
-              subtitle={email}
-            />
+            <Item leading={<IconDisc name="mail-outline" />} title={t('profile.email')}>
+              <Text variant="meta" color="muted">
+                {email}
+              </Text>
+            </Item>
           )}
           <Item
             leading={<IconDisc name="sparkles-outline" tone="pending" />}

@@ -8,6 +8,7 @@ import { type OpenGroup, useGroup } from '@/context/GroupContext';
 import { useRecords } from '@/hooks/useRecords';
 import { formatDay } from '@/lib/format/dates';
 import { formatMoney } from '@/lib/format/money';
+import { shorten } from '@/lib/format/text';
 import { defaultSplitDrift } from '@/shared/money/default-split';
 import { ascending } from '@/shared/order';
 import { pauseOf } from '@/shared/records/kinds/schedules';
@@ -45,7 +46,7 @@ function PausedNotice(): ReactNode {
   return (
     <Notice
       icon="pause-circle-outline"
-      message={t('pause.notice', { count: paused.length, title, why })}
+      message={t('pause.notice', { count: paused.length, title: shorten(title), why })}
       action={{ label: t('pause.action'), onPress: () => openRepeating(id, paused.length, href) }}
     />
   );
@@ -71,7 +72,7 @@ function NotStartedNotice(): ReactNode {
       icon="repeat"
       message={t('notStarted.notice', {
         count,
-        title: first.title,
+        title: shorten(first.title),
         amount,
         day: formatDay(first.startDate),
       })}

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { SPACE } from '@/constants/layout';
 
-const WIDTHS = { money: 120, percent: 100, shares: 100 };
+const WIDTHS = { money: 116, percent: 100, shares: 100 };
 const WIDEST_FONT_SCALE = 1.4;
 
 interface Props {

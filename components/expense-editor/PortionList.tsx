@@ -158,6 +158,6 @@ export function PortionList({
 const styles = StyleSheet.create({
   // One height with or without its button, so the rows below hold still while someone types.
   standing: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
-  person: { flexDirection: 'row', alignItems: 'center', gap: SPACE.small },
+  person: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
   people: { gap: 0, paddingVertical: SPACE.tight, paddingHorizontal: SPACE.between },
 });

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MemberAvatar } from '@/components/group/MemberAvatar';
 import { Checkbox } from '@/components/ui/Checkbox';
@@ -20,6 +20,8 @@ interface Props {
 }
 
 const Face = memo(MemberAvatar);
+// On a narrower screen, or with large text, the name and the amount need the face's room.
+const LEAST_WIDTH_WITH_FACE = 350;
 
 /** A person to tick, with what they would owe. */
 export const PortionTick = memo(function PortionTick({
@@ -31,6 +33,7 @@ export const PortionTick = memo(function PortionTick({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { group, nameOrYou } = useGroup();
+  const { width, fontScale } = useWindowDimensions();
   const name = nameOrYou(member.id);
   const owed = owedMinor === undefined ? null : formatMoney(owedMinor, group.currency);
   return (
@@ -40,7 +43,7 @@ export const PortionTick = memo(function PortionTick({
       onChange={(next) => onTick(member.id, next)}
       style={styles.fill}
     >
-      <Face memberId={member.id} size={28} />
+      {width / fontScale >= LEAST_WIDTH_WITH_FACE && <Face memberId={member.id} size={28} />}
       <View style={[styles.fill, !stacked && styles.oneLine]}>
         <Text
           color={ticked && isActive(member) ? 'text' : 'muted'}

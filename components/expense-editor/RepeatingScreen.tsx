@@ -43,7 +43,7 @@ function ScheduleCard({ schedule }: { schedule: Shown<'schedules'> }): ReactNode
         muted={!schedule.nextDate}
         pending={schedule.pending}
         leading={<CategoryDisc category={schedule.category} size={TOUCH_SIZE} />}
-        trailing={
+        figures={
           <Text variant="strong" figures>
             {formatMoney(schedule.amountMinor, schedule.currency)}
           </Text>

@@ -1,8 +1,11 @@
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { Field, type FieldProps } from '@/components/ui/Field';
+import { IconButton } from '@/components/ui/IconButton';
+import { PickSheet, searchByTitle } from '@/components/ui/PickSheet';
 import { Row } from '@/components/ui/Stack';
 import { SPACE } from '@/constants/layout';
 import { useGroup } from '@/context/GroupContext';
@@ -27,6 +30,38 @@ interface Props extends FieldProps {
   oneLine?: boolean;
 }
 
+const MOST_TO_SCROLL_THROUGH = 8;
+
+function MemberSearch({
+  label,
+  offered,
+  onPick,
+}: Pick<Props, 'label' | 'onPick'> & { offered: Member[] }): ReactNode {
+  const { t } = useTranslation();
+  const { nameOf } = useGroup();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon="search"
+        label={t('labelAndValue', { label, value: t('people.find') })}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <PickSheet
+          title={label}
+          searchLabel={t('people.find')}
+          autoFocus
+          search={searchByTitle(offered.map(({ id }) => ({ id, title: nameOf(id) })))}
+          chosenId={null}
+          onPick={onPick}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
 export function MemberPicker({
   selectedIds,
   onPick,
@@ -36,8 +71,14 @@ export function MemberPicker({
 }: Props): ReactNode {
   const { nameOrYou, myId } = useGroup();
   const offered = usePickableMembers(selectedIds);
-  // On one line, whoever was chosen at the start must not be out of sight.
-  const [firstId] = useState(oneLine ? selectedIds[0] : myId);
+  // On one line, whoever was chosen at the start or by searching must not be out of sight.
+  const [firstId, setFirstId] = useState(oneLine ? selectedIds[0] : myId);
+
+  function pickFound(memberId: string): void {
+    setFirstId(memberId);
+    if (!selectedIds.includes(memberId)) onPick(memberId);
+  }
+
   const chips = (
     <Row
       wrap={!oneLine}
@@ -68,6 +109,9 @@ export function MemberPicker({
           style={styles.line}
           contentContainerStyle={styles.lineContent}
         >
+          {offered.length > MOST_TO_SCROLL_THROUGH && (
+            <MemberSearch label={field.label} offered={offered} onPick={pickFound} />
+          )}
           {chips}
         </ScrollView>
       ) : (
@@ -79,5 +123,5 @@ export function MemberPicker({
 
 const styles = StyleSheet.create({
   line: { marginHorizontal: -SPACE.gutter },
-  lineContent: { paddingHorizontal: SPACE.gutter },
+  lineContent: { paddingHorizontal: SPACE.gutter, gap: SPACE.tight },
 });

@@ -1,15 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { AvatarStack } from '@/components/members/AvatarStack';
 import { BalanceWords } from '@/components/money/BalanceWords';
 import { IconDisc } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { WithFigures } from '@/components/ui/WithFigures';
 import { GROUP_ICONS } from '@/constants/icons';
-import { SPACE } from '@/constants/layout';
 import { GroupContext, useGroup } from '@/context/GroupContext';
 import { useOpenGroup } from '@/hooks/useGroups';
 import { useMyBalance } from '@/hooks/useMyBalance';
@@ -39,24 +38,16 @@ export function GroupCard({ group }: { group: MyGroup }): ReactNode {
         overlay={open && <AvatarStack />}
         onPress={() => router.navigate(groupHref(group.id))}
       >
-        <Row wrap style={styles.summary}>
+        <Row>
           <IconDisc name={GROUP_ICONS[group.type]} size={40} />
-          <Column gap="hair" style={styles.words}>
+          <WithFigures figures={group.tools.includes('expenses') && balance}>
             <Text variant="section">{group.name}</Text>
             <Text variant="meta" color="muted">
               {open ? t('typeAndPeople', { type, count: open.activeMembers.length }) : type}
             </Text>
-          </Column>
-          {group.tools.includes('expenses') && <View style={styles.balance}>{balance}</View>}
+          </WithFigures>
         </Row>
       </CoverCard>
     </GroupContext>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { rowGap: SPACE.tight },
-  // With less room than this for the name, a long amount moves to a line of its own.
-  words: { flexBasis: 100, flexGrow: 1, flexShrink: 1 },
-  balance: { marginStart: 'auto' },
-});

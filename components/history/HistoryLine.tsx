@@ -10,6 +10,7 @@ import type { Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { useGroup } from '@/context/GroupContext';
 import { formatInstant } from '@/lib/format/dates';
+import { shorten } from '@/lib/format/text';
 import type { ActivityEntry, MoneyAction } from '@/shared/activity';
 import { isRepayment, type MoneyRecord } from '@/shared/money/timeline';
 
@@ -78,7 +79,7 @@ export function MoneyLine({
         isAutomatic: false,
       }
     : {
-        subject: t('changes.quoted', { text: after.title }),
+        subject: t('changes.quoted', { text: shorten(after.title) }),
         summary: t('pair', { first: t(`kinds.${after.kind}`), second: amount }),
         isAutomatic: action === 'created' && after.scheduleId !== null,
       };

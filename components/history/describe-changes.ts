@@ -3,6 +3,7 @@ import type { ParseKeys } from 'i18next';
 import { shareBasis } from '@/components/ledger/share-basis';
 import type { LedgerWords } from '@/components/ledger/useLedgerWords';
 import { dateOf, formatDate } from '@/lib/format/dates';
+import { shorten } from '@/lib/format/text';
 import { i18n } from '@/lib/i18n';
 import { isRepayment, type MoneyRecord } from '@/shared/money/timeline';
 import type { Expense } from '@/shared/records/kinds/expenses';
@@ -28,8 +29,7 @@ const t = i18n.getFixedT(null, 'ledger');
 const LONGEST_VALUE = 240;
 
 function shortened(value: string | undefined): string | undefined {
-  if (!value || value.length <= LONGEST_VALUE) return value;
-  return t('changes.shortened', { text: [...value].slice(0, LONGEST_VALUE).join('') });
+  return value && shorten(value, LONGEST_VALUE);
 }
 
 function fieldsOf(record: MoneyRecord, words: Wording): [key: string, Fact][] {

@@ -22,39 +22,40 @@ export function ExpenseSummary({ expense }: { expense: Shown<'expenses'> }): Rea
   const isInSeries = useRecords('schedules').byId.has(scheduleIdOf(expense));
   return (
     <Card>
-      <Row style={styles.top}>
-        <CategoryDisc category={category} size={52} />
-        <Column fill gap="hair">
-          <Text variant="heading" figures style={deleted && styles.struck}>
-            {words.money(expense.amountMinor)}
-          </Text>
-          {foreign && <Text variant="meta">{words.foreign(foreign)}</Text>}
-          <Text variant="meta" color="muted">
+      <Row>
+        <CategoryDisc category={category} size={36} />
+        <Column fill>
+          <Text variant="label" color="muted">
             {t('pair', {
               first: t(`common:categories.${category}`),
               second: formatDay(expense.date),
             })}
           </Text>
-          {!deleted && (
-            <Row wrap gap="tight" style={styles.myPart}>
-              <MyPart expense={expense} />
-            </Row>
-          )}
-          <Row wrap gap="tight">
-            {expense.kind === 'refund' && (
-              <Badge label={t('kinds.refund')} tone="secondary" icon="arrow-undo-outline" />
-            )}
-            {isInSeries && <Badge label={t('detail.repeats')} icon="repeat" />}
-            {expense.pending && <PendingBadge />}
-          </Row>
         </Column>
       </Row>
+      <Column gap="hair">
+        <Text variant="heading" figures style={deleted && styles.struck}>
+          {words.money(expense.amountMinor)}
+        </Text>
+        {foreign && <Text variant="meta">{words.foreign(foreign)}</Text>}
+        {!deleted && (
+          <Row wrap gap="tight" style={styles.myPart}>
+            <MyPart expense={expense} />
+          </Row>
+        )}
+        <Row wrap gap="tight">
+          {expense.kind === 'refund' && (
+            <Badge label={t('kinds.refund')} tone="secondary" icon="arrow-undo-outline" />
+          )}
+          {isInSeries && <Badge label={t('detail.repeats')} icon="repeat" />}
+          {expense.pending && <PendingBadge />}
+        </Row>
+      </Column>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  top: { alignItems: 'flex-start' },
   struck: { textDecorationLine: 'line-through' },
   myPart: { alignItems: 'baseline' },
 });

@@ -1,22 +1,20 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { WithFigures } from '@/components/ui/WithFigures';
 
 export function FigureLine({ label, figure }: { label: string; figure: string }): ReactNode {
   return (
-    <Row>
-      <Text variant="meta" color="muted" style={styles.label}>
+    <WithFigures
+      figures={
+        <Text variant="label" figures>
+          {figure}
+        </Text>
+      }
+    >
+      <Text variant="meta" color="muted">
         {label}
       </Text>
-      <Text variant="label" figures>
-        {figure}
-      </Text>
-    </Row>
+    </WithFigures>
   );
 }
-
-const styles = StyleSheet.create({
-  label: { flex: 1, minWidth: 0 },
-});

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { MemberAvatar } from '@/components/group/MemberAvatar';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { WithFigures } from '@/components/ui/WithFigures';
 import { useGroup } from '@/context/GroupContext';
 import { isActive, isFormer } from '@/shared/members';
 
@@ -24,26 +25,21 @@ export function PersonLine({
   return (
     <Row gap="small">
       <MemberAvatar memberId={memberId} size={26} />
-      <Text
-        variant="label"
-        color={hasLeft ? 'muted' : 'text'}
-        numberOfLines={2}
-        style={styles.name}
+      <WithFigures
+        figures={
+          <Row wrap gap="tight" style={styles.figures}>
+            {children}
+          </Row>
+        }
       >
-        {hasLeft && !isFormer(member) ? t('balances.left', { name }) : name}
-      </Text>
-      <Row wrap gap="tight" style={styles.figures}>
-        {children}
-      </Row>
+        <Text variant="label" color={hasLeft ? 'muted' : 'text'} numberOfLines={2}>
+          {hasLeft && !isFormer(member) ? t('balances.left', { name }) : name}
+        </Text>
+      </WithFigures>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  name: { flex: 1, minWidth: 0 },
-  figures: {
-    maxWidth: '55%',
-    justifyContent: 'flex-end',
-    alignItems: 'baseline',
-  },
+  figures: { justifyContent: 'flex-end', alignItems: 'baseline' },
 });

@@ -6,6 +6,7 @@ import { PendingBadge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { WithFigures } from '@/components/ui/WithFigures';
 import { SPACE } from '@/constants/layout';
 import { type OpenGroup, useGroup } from '@/context/GroupContext';
 import type { ShownMoney } from '@/hooks/useLedger';
@@ -30,6 +31,7 @@ interface Props {
 }
 
 const DISC_SIZE = 34;
+const LEAST_TITLE_WIDTH = 96;
 
 /** An expense or a repayment in a list, which opens when tapped. */
 export function RecordCard({ record, subtitle, children }: Props): ReactNode {
@@ -47,18 +49,15 @@ export function RecordCard({ record, subtitle, children }: Props): ReactNode {
           {formatDate(dateOf(record.date), 'shortDay')}
         </Text>
       </View>
-      <View style={styles.body}>
-        <View style={styles.words}>
-          <Text variant="strong" numberOfLines={2}>
-            {words.title(record)}
-          </Text>
-          <Text variant="meta" color="muted">
-            {subtitle}
-          </Text>
-          {record.pending && <PendingBadge />}
-        </View>
-        <View style={styles.figures}>{children}</View>
-      </View>
+      <WithFigures figures={children} leastWidth={LEAST_TITLE_WIDTH}>
+        <Text variant="strong" numberOfLines={2}>
+          {words.title(record)}
+        </Text>
+        <Text variant="meta" color="muted">
+          {subtitle}
+        </Text>
+        {record.pending && <PendingBadge />}
+      </WithFigures>
     </Card>
   );
 }
@@ -73,15 +72,4 @@ const styles = StyleSheet.create({
     paddingEnd: SPACE.between,
   },
   day: { minWidth: 46, alignItems: 'center', gap: SPACE.hair },
-  // Where a long amount or large text would squeeze the words, the figures drop below them.
-  body: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: SPACE.tight,
-  },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 96, gap: SPACE.hair },
-  figures: { maxWidth: '100%', alignItems: 'flex-end' },
 });

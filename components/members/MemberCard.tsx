@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MemberAvatar } from '@/components/group/MemberAvatar';
 import { Badge } from '@/components/ui/Badge';
@@ -75,12 +75,14 @@ export function MemberCard({ member, balanceMinor }: Props): ReactNode {
         leading={<MemberAvatar memberId={member.id} size={44} />}
         trailing={
           canManage && (
-            <IconButton
-              icon={expanded ? 'chevron-up' : 'ellipsis-horizontal'}
-              color="muted"
-              label={t(expanded ? 'hideOptions' : 'options', { name })}
-              onPress={() => setExpanded(!expanded)}
-            />
+            <View style={styles.options}>
+              <IconButton
+                icon={expanded ? 'chevron-up' : 'ellipsis-horizontal'}
+                color="muted"
+                label={t(expanded ? 'hideOptions' : 'options', { name })}
+                onPress={() => setExpanded(!expanded)}
+              />
+            </View>
           )
         }
       >
@@ -110,6 +112,8 @@ export function MemberCard({ member, balanceMinor }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // The button's blank edges give way to a long name or balance.
+  options: { marginHorizontal: -SPACE.small },
   standing: { rowGap: SPACE.hair },
   setting: { paddingTop: SPACE.small, marginBottom: -SPACE.small, borderTopWidth: 1 },
 });

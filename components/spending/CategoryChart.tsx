@@ -90,7 +90,7 @@ export function CategoryChart({ totals, onPick }: Props): ReactNode {
           leading={<CategoryDisc category={slice.category} size={36} />}
           title={t(`common:categories.${slice.category}`)}
           subtitle={percentOf(slice) > 0 ? t('percent', { value: percentOf(slice) }) : undefined}
-          trailing={
+          figures={
             <Text variant="strong" figures>
               {words.money(slice.amountMinor)}
             </Text>

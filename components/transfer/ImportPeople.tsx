@@ -55,7 +55,7 @@ function PersonCard({ person, memberId, onMatch, waitingText }: PersonProps): Re
       <Column gap="hair">
         <Item
           title={person.name}
-          trailing={
+          figures={
             person.balanceMinor === null ? (
               <Text variant="meta" color="muted">
                 {waitingText}

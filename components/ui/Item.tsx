@@ -7,12 +7,15 @@ import { PendingBadge } from './Badge';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { WithFigures } from './WithFigures';
 
 interface Props {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** An amount, which unlike `trailing` moves below the words when it is long. */
+  figures?: ReactNode;
   /** Further lines under the subtitle. */
   children?: ReactNode;
   pending?: boolean;
@@ -26,26 +29,36 @@ export function Item({
   subtitle,
   leading,
   trailing,
+  figures,
   children,
   pending,
   muted,
   onPress,
 }: Props): ReactNode {
+  const words = (
+    <>
+      <Text variant="strong" color={muted ? 'muted' : 'text'} numberOfLines={2}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="meta" color="muted" numberOfLines={2}>
+          {subtitle}
+        </Text>
+      ) : null}
+      {children}
+      {pending && <PendingBadge />}
+    </>
+  );
   const content = (
     <Row style={styles.item}>
       {leading}
-      <Column fill gap="hair">
-        <Text variant="strong" color={muted ? 'muted' : 'text'} numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="meta" color="muted" numberOfLines={2}>
-            {subtitle}
-          </Text>
-        ) : null}
-        {children}
-        {pending && <PendingBadge />}
-      </Column>
+      {figures ? (
+        <WithFigures figures={figures}>{words}</WithFigures>
+      ) : (
+        <Column fill gap="hair">
+          {words}
+        </Column>
+      )}
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </Row>
   );

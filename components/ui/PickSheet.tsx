@@ -18,7 +18,7 @@ interface Titled {
 
 interface Props<Entry> extends SearchSheetProps {
   search(query: string): readonly Entry[];
-  describe(entry: Entry): string;
+  describe?(entry: Entry): string;
   iconOf?(entry: Entry): IconName;
   chosenId: string | null | undefined;
   onPick(id: string): void;
@@ -50,7 +50,7 @@ export function PickSheet<Entry extends Titled>({
         <Item
           leading={iconOf && <IconDisc name={iconOf(entry)} />}
           title={entry.title}
-          subtitle={describe(entry)}
+          subtitle={describe?.(entry)}
           trailing={entry.id === chosenId && <Icon name="checkmark" color="secondary" />}
           onPress={() => {
             sheet.onClose();

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type TextProps } from 'react-native';
+import { Platform, StyleSheet, type TextProps } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 
 import type { ColorName } from '@/constants/colors';
@@ -28,6 +28,7 @@ export function Text({
     <PaperText
       {...props}
       style={[
+        Platform.OS === 'web' && styles.contained,
         styles[variant],
         { color: colors[color] },
         figures && styles.figures,
@@ -40,6 +41,8 @@ export function Text({
 
 const styles = StyleSheet.create({
   ...TYPE,
+  // A phone breaks a word that is too long. A browser would let it push past its row.
+  contained: { minWidth: 0, maxWidth: '100%' },
   figures: { fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
 });
