@@ -2,50 +2,22 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { EventField } from '@/components/calendar/EventField';
 import { FormText } from '@/components/form/FormText';
 import { RecordEditor } from '@/components/form/RecordEditor';
 import { ChipChoice } from '@/components/ui/Choice';
 import { Notice } from '@/components/ui/Notice';
-import { useGroup } from '@/context/GroupContext';
-import { useServices } from '@/context/ServicesContext';
-import { useAccount } from '@/context/SessionContext';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import type { Editing } from '@/hooks/useEditing';
 import { useRecord } from '@/hooks/useRecords';
-import { queueFile } from '@/lib/documents/document-files';
-import { DOCUMENT_KINDS, documentSchema } from '@/shared/records/kinds/documents';
+import { DOCUMENT_KINDS } from '@/shared/records/kinds/documents';
 
+import { draftOf, type DraftParams, editSchema, uploadSchema } from './document-draft';
 import { KIND_ICONS } from './document-looks';
-import { type ChosenFile, FileField } from './FileField';
-import { useAnswer } from './useAnswer';
+import { FileField } from './FileField';
 import { useLinked } from './useDocuments';
-
-const editSchema = documentSchema.extend({ file: z.custom<ChosenFile | null>() });
-const uploadSchema = editSchema.extend({ file: editSchema.shape.file.refine(Boolean, 'noFile') });
-
-/** What a new document starts with, and the request that it answers. */
-type Params = Partial<Record<'title' | 'eventId' | 'expenseId' | 'requestId', string>>;
-
-function draftOf(
-  { initial, reopened }: Editing<'documents'>,
-  { title = '', eventId, expenseId }: Params,
-): z.input<typeof editSchema> {
-  const { code, details } = reopened?.refusal ?? {};
-  return {
-    ...(initial ?? {
-      title,
-      kind: 'other',
-      eventId: eventId ?? null,
-      expenseId: expenseId ?? null,
-    }),
-    // What it pointed at was never saved, so the link would be refused again.
-    ...(code === 'unknown_link' && { [String(details?.field)]: null }),
-    file: reopened?.writes.find(({ file }) => file)?.file ?? null,
-  };
-}
+import { useSaveDocument } from './useSaveDocument';
 
 function ReceiptNotice({
   expenseId,
@@ -70,29 +42,12 @@ function ReceiptNotice({
 
 export function DocumentForm({ editing }: { editing: Editing<'documents'> }): ReactNode {
   const { t } = useTranslation('documents');
-  const { files } = useServices();
-  const { user, replica } = useAccount();
-  const groupId = useGroup().group.id;
-  const params = useLocalSearchParams<Params>();
+  const params = useLocalSearchParams<DraftParams>();
   const { record: request } = useRecord('document-requests', params.requestId);
-  const answer = useAnswer();
+  const save = useSaveDocument(editing, request?.id);
   const isNew = !editing.record;
   const form = useCheckedForm(isNew ? uploadSchema : editSchema, draftOf(editing, params));
   const { control } = form;
-
-  async function save({ file, ...fields }: z.output<typeof editSchema>): Promise<boolean> {
-    if (!isNew || !file) return editing.save(fields);
-    const { id } = editing;
-    const queued = 'key' in file ? file : await queueFile(files, user.id, { groupId, id }, file);
-    if (!(await editing.save(fields, queued))) return false;
-    if (request) await answer(request.id, id);
-    // An answer that was refused along with this upload queues again, behind it.
-    const writes = replica.outbox.writes.get();
-    await replica.overrule(
-      writes.filter((write) => write.refusal && write.fields.documentId === id),
-    );
-    return true;
-  }
 
   return (
     <RecordEditor

@@ -10,7 +10,7 @@ import { eventSchema, writtenDay } from '@/shared/records/kinds/events';
 import { dateOf, dayOf } from '../format/dates';
 
 /** Its start and end are instants even while it is all day, so switching that off loses no times. */
-export type EventDraft = FieldsOf<'events'>;
+type EventDraft = FieldsOf<'events'>;
 
 const MORNING_HOUR = 9;
 const LATEST_HOUR = 22;

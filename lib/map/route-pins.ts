@@ -1,6 +1,6 @@
 import type { Point } from './messages';
 
-export interface RoutePin extends Point {
+interface RoutePin extends Point {
   numbers: number[];
   label: string;
   width: number;
