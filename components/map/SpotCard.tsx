@@ -19,20 +19,14 @@ interface Props {
   onClose?(): void;
 }
 
-// The heading may cut a longer name or address short, so that one is repeated in full.
-const LONGEST_IN_HEADING = 40;
-
 export function SpotCard({ spot, action, onClose }: Props): ReactNode {
   const { t } = useTranslation('map');
   const open = useAction(() => openInMapsApp(spot));
-  const tooLong = [spot.name, spot.address ?? ''].filter(
-    ({ length }) => length > LONGEST_IN_HEADING,
-  );
-  const details = spot.note ? [...tooLong, spot.note] : tooLong;
   return (
     <Card>
       <SpotItem
         spot={spot}
+        wholeAddress
         trailing={
           onClose && (
             <IconButton icon="close" color="muted" label={t('backToList')} onPress={onClose} />
@@ -51,11 +45,7 @@ export function SpotCard({ spot, action, onClose }: Props): ReactNode {
         />
         {action && <Button {...action} look="tinted" compact style={styles.button} />}
       </Row>
-      {details.map((text, index) => (
-        <Text key={index} selectable>
-          {text}
-        </Text>
-      ))}
+      {spot.note ? <Text selectable>{spot.note}</Text> : null}
     </Card>
   );
 }

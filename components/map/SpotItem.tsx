@@ -15,21 +15,29 @@ interface Props {
   /** Its place on an itinerary. */
   number?: number;
   pending?: boolean;
+  /** Never cut short, and it can be copied. */
+  wholeAddress?: boolean;
   trailing?: ReactNode;
   onPress?(): void;
 }
 
 /** A place as a line of a list, beside the pin that it has on the map. */
-export function SpotItem({ spot, number, pending = spot.pending, ...props }: Props): ReactNode {
+export function SpotItem({
+  spot,
+  number,
+  pending = spot.pending,
+  wholeAddress,
+  ...props
+}: Props): ReactNode {
   const { t } = useTranslation('map');
   const { colors, seriesColor } = useTheme();
   const { icon, series } = CATEGORY_LOOKS[spot.category];
-  const sort = t(spot.unsaved ? 'coordinates' : `categories.${spot.category}`);
+  const subtitle = spot.address ?? t(spot.unsaved ? 'coordinates' : `categories.${spot.category}`);
   return (
     <Item
       {...props}
       title={spot.name}
-      subtitle={spot.address ?? sort}
+      subtitle={wholeAddress ? undefined : subtitle}
       pending={pending}
       leading={
         <View
@@ -44,7 +52,13 @@ export function SpotItem({ spot, number, pending = spot.pending, ...props }: Pro
           )}
         </View>
       }
-    />
+    >
+      {wholeAddress && (
+        <Text variant="meta" color="muted" selectable>
+          {subtitle}
+        </Text>
+      )}
+    </Item>
   );
 }
 

@@ -51,6 +51,7 @@ export function ItemRow({
           <Text
             variant="strong"
             color={checked ? 'muted' : 'text'}
+            numberOfLines={5}
             style={checked && styles.struck}
           >
             {name}
