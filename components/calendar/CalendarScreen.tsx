@@ -15,11 +15,11 @@ import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/layout';
 import { useGroup } from '@/context/GroupContext';
 import { useClock } from '@/hooks/useClock';
+import { useNextAdded } from '@/hooks/useNextAdded';
 import { agendaRows, dayRows, daysOf, eventsOn } from '@/lib/calendar/schedule';
 import { dateOf, dayOf, formatDay } from '@/lib/format/dates';
 
 import { EventCard } from './EventCard';
-import { useNextAdded } from './useNextAdded';
 import { useSchedule } from './useSchedule';
 
 const VIEWS = ['month', 'agenda'] as const;

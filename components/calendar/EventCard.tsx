@@ -4,14 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Item } from '@/components/ui/Item';
+import { LinkLine } from '@/components/ui/LinkLine';
 import { SPACE } from '@/constants/layout';
 import { useGroup } from '@/context/GroupContext';
 import { useRecord } from '@/hooks/useRecords';
 import { useTheme } from '@/hooks/useTheme';
 import { describeHours, describeWhen } from '@/lib/calendar/event-words';
 import type { Shown } from '@/lib/sync/overlay';
-
-import { LinkLine } from './LinkLine';
 
 /** Under a heading for `day`, it gives only that day's hours. */
 export function EventCard({ event, day }: { event: Shown<'events'>; day?: string }): ReactNode {

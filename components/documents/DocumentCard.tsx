@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { LinkLine } from '@/components/calendar/LinkLine';
 import { Card } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/Icon';
 import { Item } from '@/components/ui/Item';
+import { LinkLine } from '@/components/ui/LinkLine';
 import { useGroup } from '@/context/GroupContext';
 import type { Shown } from '@/lib/sync/overlay';
 

@@ -3,12 +3,12 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useNextAdded } from '@/components/calendar/useNextAdded';
 import { ToolScreen } from '@/components/group/GroupScreen';
 import { Button } from '@/components/ui/Button';
 import { SPACE } from '@/constants/layout';
 import { useGroup } from '@/context/GroupContext';
 import { useAction } from '@/hooks/useAction';
+import { useNextAdded } from '@/hooks/useNextAdded';
 import { useRecords } from '@/hooks/useRecords';
 import { formatCoordinates } from '@/lib/map/coordinates';
 import type { Focus } from '@/lib/map/messages';

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useNextAdded } from '@/components/calendar/useNextAdded';
 import { SearchSheet } from '@/components/ui/SearchSheet';
 import { useGroup } from '@/context/GroupContext';
 import { useServices } from '@/context/ServicesContext';
+import { useNextAdded } from '@/hooks/useNextAdded';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { placeSchema } from '@/shared/records/kinds/places';
 

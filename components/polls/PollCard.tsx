@@ -102,7 +102,7 @@ export function PollCard({ poll }: { poll: Shown<'polls'> }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.tight, paddingTop: SPACE.small, paddingBottom: SPACE.tight },
-  fill: { flex: 1, minWidth: 0, paddingVertical: SPACE.tight },
+  fill: { flex: 1, paddingVertical: SPACE.tight },
   options: { marginTop: SPACE.tight },
   outdented: { marginEnd: -SPACE.between },
 });

@@ -86,6 +86,6 @@ export function PollOptionRow({
 const styles = StyleSheet.create({
   option: { minHeight: TOUCH_SIZE, alignItems: 'flex-start', paddingVertical: SPACE.small },
   words: { alignItems: 'flex-start' },
-  label: { flex: 1, minWidth: 0 },
+  label: { flex: 1 },
   bar: { height: 6, borderRadius: RADIUS.round },
 });

@@ -13,6 +13,7 @@ import { dateOf, dayOf } from '../format/dates';
 type EventDraft = FieldsOf<'events'>;
 
 const MORNING_HOUR = 9;
+// Any later, and a new event would end on the next day.
 const LATEST_HOUR = 22;
 
 export const eventDraftSchema = z

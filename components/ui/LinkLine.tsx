@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
+
+import { Icon } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
 
 /** One line of a card that names a linked record: an event's place, or a document's event. */
 export function LinkLine({ icon, name }: { icon: IconName; name: string }): ReactNode {
