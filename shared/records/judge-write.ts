@@ -28,8 +28,11 @@ async function checkMembers(
     if (!member) throw new Refusal('unknown_member');
     const writtenBeforeRemoval = member.removedAt === null || write.updatedAt < member.removedAt;
     if (writtenBeforeRemoval) continue;
-    const balance = { memberId, balanceMinor: await group.balanceOf(memberId) };
-    if (!rules.admitsRemoved?.(record, balance)) throw new Refusal('removed_member', { memberId });
+    const isAdmitted = rules.admitsRemoved?.(record, {
+      memberId,
+      balanceMinor: await group.balanceOf(memberId),
+    });
+    if (!isAdmitted) throw new Refusal('removed_member', { memberId });
   }
 }
 

@@ -1,6 +1,6 @@
-import { sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
-import type { Connection } from '@/server/db/connection';
+import { type Connection, drizzleOn } from '@/server/db/connection';
 import { jsonObject } from '@/server/db/json-sql';
 import { groups, memberships } from '@/server/db/schema/groups';
 import { repayments } from '@/server/db/schema/money';
@@ -41,6 +41,9 @@ export async function readBalanceOf(
   groupId: string,
   memberId: string,
 ): Promise<number> {
-  const { balances } = await readBalances(connection, groupId);
-  return balances.find((balance) => balance.memberId === memberId)?.balanceMinor ?? 0;
+  const [seat] = await drizzleOn(connection)
+    .select({ balanceMinor: memberships.balanceMinor })
+    .from(memberships)
+    .where(and(eq(memberships.groupId, groupId), eq(memberships.id, memberId)));
+  return seat?.balanceMinor ?? 0;
 }
