@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
+import type { BrowserContextOptions, LaunchOptions, Locator, Page } from '@playwright/test';
 
 import type { SignIn } from '@/shared/users';
 
@@ -30,4 +30,8 @@ export function signedInState(
 ): BrowserContextOptions['storageState'] {
   const localStorage = [{ name: 'tallyfolk.sign-in', value: JSON.stringify({ token, user }) }];
   return { cookies: [], origins: [{ origin, localStorage }] };
+}
+
+export function button(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
 }

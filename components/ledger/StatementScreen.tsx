@@ -102,5 +102,5 @@ export function StatementScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  balance: { flex: 1, minWidth: 0 },
+  balance: { flex: 1 },
 });

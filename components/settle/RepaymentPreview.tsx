@@ -62,5 +62,5 @@ export function RepaymentPreview({ id, draft }: { id: string; draft: RepaymentDr
 }
 
 const styles = StyleSheet.create({
-  balance: { flex: 1, minWidth: 0 },
+  balance: { flex: 1 },
 });

@@ -65,5 +65,5 @@ export const SuggestionCard = memo(function SuggestionCard(transfer: Transfer): 
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.tight, paddingBottom: SPACE.between },
-  payment: { flex: 1, minWidth: 0, marginStart: SPACE.tight },
+  payment: { flex: 1, marginStart: SPACE.tight },
 });

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EditorFrame } from '@/components/form/EditorFrame';
+import { NEW_GROUP_HREF } from '@/components/groups/hrefs';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconDisc } from '@/components/ui/Icon';
@@ -90,7 +91,7 @@ export function ImportScreen(): ReactNode {
           icon="wallet-outline"
           title={t('import.notEmptyTitle')}
           hint={t('errors.import_not_empty')}
-          action={{ label: t('import.newGroup'), onPress: () => router.navigate('/groups/new') }}
+          action={{ label: t('import.newGroup'), onPress: () => router.navigate(NEW_GROUP_HREF) }}
         />
       ) : (
         <LoadState load={load} />

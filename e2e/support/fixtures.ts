@@ -7,12 +7,12 @@ import {
   type Page,
 } from '@playwright/test';
 
-import { signedInState } from '@/dev/chromium';
+import { button, signedInState } from '@/dev/chromium';
 import type { Person, Seat } from '@/dev/person';
 import type { NewGroup } from '@/shared/groups';
 import { formGroup } from '@/test/support/groups';
 
-export { expect };
+export { button, expect };
 
 interface Fixtures {
   serverUrl: string;
@@ -58,9 +58,6 @@ export const test = base.extend<Fixtures>({
     expect(faults).toEqual([]);
   },
 });
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 export const field = (page: Page, name: string | RegExp) =>
   page.getByRole('textbox', { name, exact: true });
