@@ -167,3 +167,10 @@ test('the owner hands over and leaves, and the new owner deletes the group by ty
   await expect(text(benPage, 'No groups yet')).toBeVisible();
   expect(await groupsOf(ben)).toEqual([]);
 });
+
+test('a member who opens Invite is told to ask the owner', async ({ formGroup, openApp }) => {
+  const [, ben] = await formGroup(['Ana', 'Ben']);
+  const page = await openApp(ben.person, `${ben.path}/invite`);
+  await expect(text(page, 'Ask Ana')).toBeVisible();
+  await expectAccessible(page);
+});
